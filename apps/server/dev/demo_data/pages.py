@@ -1,0 +1,5 @@
+from uuid import UUID
+
+
+def seed_pages(owner_id: UUID) -> None:
+    pass

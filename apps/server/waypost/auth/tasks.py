@@ -1,0 +1,33 @@
+from celery import shared_task
+from flask import render_template
+from flask_mail import Message
+from sqlalchemy import delete
+from sqlalchemy.exc import OperationalError
+
+from waypost.auth.codes import issue_code
+from waypost.auth.models import SignInCode, UserSession
+from waypost.extensions import db
+from waypost.runtime import get_current_time, get_runtime
+
+
+# smtplib's exceptions derive from OSError.
+@shared_task(autoretry_for=(OSError, OperationalError), retry_backoff=2, max_retries=7)
+def send_sign_in_code(email: str) -> None:
+    """Generate the code in the worker, so that its plain text never enters the broker."""
+    code = issue_code(email)
+    get_runtime().dependencies.mailer.send_message(
+        Message(
+            subject=f"{code} is your Waypost code",
+            recipients=[email],
+            body=render_template("mail/sign_in_code.txt", code=code),
+            html=render_template("mail/sign_in_code.html", code=code),
+        )
+    )
+
+
+@shared_task
+def delete_expired_credentials() -> None:
+    now = get_current_time()
+    db.session.execute(delete(SignInCode).where(SignInCode.expires_at < now))
+    db.session.execute(delete(UserSession).where(UserSession.expires_at < now))
+    db.session.commit()

@@ -1,0 +1,34 @@
+"""The Celery application."""
+
+from typing import Any
+
+from celery import Celery, Task
+from celery.schedules import crontab
+from flask import Flask
+
+from waypost.config import Settings
+
+TASK_MODULES = ["waypost.auth.tasks"]
+SCHEDULE = {
+    "waypost.auth.tasks.delete_expired_credentials": crontab(hour=3, minute=0),
+}
+
+
+def create_celery(app: Flask, settings: Settings) -> "Celery[Any]":
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery: Celery[Any] = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
+    celery.conf.update(
+        broker_url=settings.redis_url,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_acks_late=True,
+        task_publish_retry=False,
+        beat_schedule={name: {"task": name, "schedule": time} for name, time in SCHEDULE.items()},
+    )
+    celery.set_default()
+    return celery

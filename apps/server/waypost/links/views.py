@@ -1,0 +1,55 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint, EmptySchema
+
+from waypost.auth.sessions import get_current_user_id, require_session
+from waypost.links.editing import create_link, update_link
+from waypost.links.listing import search_links
+from waypost.links.models import Link
+from waypost.links.schemas import LinkCreate, LinkList, LinkListQuery, LinkResponse, LinkUpdate
+from waypost.slugs.targets import delete_target, get_owned_target
+
+blueprint = APIBlueprint("links", __name__, url_prefix="/api/links")
+
+
+@blueprint.get("")
+@require_session
+@blueprint.input(LinkListQuery, location="query", arg_name="query")
+@blueprint.output(LinkList)
+def list_links(query: LinkListQuery) -> LinkList:
+    return LinkList.model_validate(search_links(get_current_user_id(), query))
+
+
+@blueprint.post("")
+@require_session
+@blueprint.input(LinkCreate, arg_name="body")
+@blueprint.output(LinkResponse, status_code=201)
+def post_link(body: LinkCreate) -> LinkResponse:
+    """Create a link."""
+    return LinkResponse.model_validate(create_link(get_current_user_id(), body))
+
+
+@blueprint.get("/<uuid:link_id>")
+@require_session
+@blueprint.output(LinkResponse)
+def get_link(link_id: UUID) -> LinkResponse:
+    return LinkResponse.model_validate(get_owned_target(Link, get_current_user_id(), link_id))
+
+
+@blueprint.patch("/<uuid:link_id>")
+@require_session
+@blueprint.input(LinkUpdate, arg_name="body")
+@blueprint.output(LinkResponse)
+def patch_link(link_id: UUID, body: LinkUpdate) -> LinkResponse:
+    """Change a link. An absent field is kept, and a null one is cleared."""
+    link = get_owned_target(Link, get_current_user_id(), link_id, for_update=True)
+    return LinkResponse.model_validate(update_link(link, body))
+
+
+@blueprint.delete("/<uuid:link_id>")
+@require_session
+@blueprint.output(EmptySchema, status_code=204)
+def delete_link(link_id: UUID) -> str:
+    """Delete a link with its rules and visits, and free its slug."""
+    delete_target(get_owned_target(Link, get_current_user_id(), link_id, for_update=True))
+    return ""

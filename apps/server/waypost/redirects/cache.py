@@ -1,0 +1,67 @@
+"""The Redis cache of snapshots.
+
+A writer replaces the snapshot with a tombstone before its commit and again after it. A reader
+fills only an absent key, and only while its read is younger than a tombstone's lifetime. So a
+read that raced with a write cannot put the previous version back.
+"""
+
+import logging
+import time
+from collections.abc import Callable, Sequence
+from contextlib import suppress
+from typing import cast
+
+import msgspec
+from redis import Redis, RedisError
+
+from waypost.extensions import db
+from waypost.redirects.snapshot import Snapshot
+from waypost.runtime import get_runtime
+
+logger = logging.getLogger(__name__)
+
+KEY_PREFIX = "snapshot:"
+TOMBSTONE = b""
+SNAPSHOT_TTL_SECONDS = 3600
+TOMBSTONE_TTL_SECONDS = 10
+MAX_FILL_DELAY_SECONDS = 2
+
+_decoder = msgspec.json.Decoder(Snapshot)
+
+
+def get_cached_snapshot(redis: Redis, slug: str) -> Snapshot | None:
+    """Return None on a miss, on a tombstone, and when Redis is unavailable."""
+    try:
+        value = cast(bytes | None, redis.get(KEY_PREFIX + slug))
+    except RedisError:
+        return None
+    return _decoder.decode(value) if value else None
+
+
+def fill_cache(redis: Redis, slug: str, load: Callable[[], Snapshot | None]) -> Snapshot | None:
+    """Call `load` and cache its result. Unknown slugs are not cached, which bounds the cache."""
+    started_at = time.monotonic()
+    snapshot = load()
+    if snapshot and time.monotonic() - started_at < MAX_FILL_DELAY_SECONDS:
+        with suppress(RedisError):
+            value = msgspec.json.encode(snapshot)
+            redis.set(KEY_PREFIX + slug, value, nx=True, ex=SNAPSHOT_TTL_SECONDS)
+    return snapshot
+
+
+def commit_with_invalidation(slugs: Sequence[str]) -> None:
+    """Commit the session. Raises `RedisError` before the commit if Redis is unavailable."""
+    db.session.flush()
+    _write_tombstones(slugs)
+    db.session.commit()
+    try:
+        _write_tombstones(slugs)
+    except RedisError:
+        logger.warning("Second tombstone write failed for slug_count=%d", len(slugs))
+
+
+def _write_tombstones(slugs: Sequence[str]) -> None:
+    pipeline = get_runtime().redis.pipeline(transaction=False)
+    for slug in slugs:
+        pipeline.set(KEY_PREFIX + slug, TOMBSTONE, ex=TOMBSTONE_TTL_SECONDS)
+    pipeline.execute()

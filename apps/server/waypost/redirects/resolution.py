@@ -1,0 +1,60 @@
+"""Applies the redirect decision to a request: finds the snapshot, decides, stores the visit."""
+
+import random
+from datetime import datetime
+
+from waypost.redirects.cache import fill_cache, get_cached_snapshot
+from waypost.redirects.decision import Notice, Outcome, Redirect, ShowPage, decide_outcome
+from waypost.redirects.snapshot import Snapshot
+from waypost.redirects.snapshot_loading import load_snapshot
+from waypost.redirects.visitor import Visitor
+from waypost.runtime import Runtime
+from waypost.visits.events import VisitEvent, create_visit_event
+from waypost.visits.storage import insert_visits, lock_visit_count
+from waypost.visits.stream import record_visit
+
+
+def find_snapshot(runtime: Runtime, slug: str) -> Snapshot | None:
+    def load_from_database() -> Snapshot | None:
+        with runtime.engine.connect() as connection:
+            return load_snapshot(connection, slug)
+
+    redis = runtime.redis
+    return get_cached_snapshot(redis, slug) or fill_cache(redis, slug, load_from_database)
+
+
+def resolve_visit(runtime: Runtime, snapshot: Snapshot, visitor: Visitor) -> Outcome:
+    """Decide the outcome. A counted visit is durable when this returns."""
+    now = runtime.dependencies.clock()
+    if snapshot.click_limit is not None:
+        return _resolve_limited_visit(runtime, snapshot, visitor, now)
+    outcome = decide_outcome(snapshot, visitor, now, 0, random.random())
+    if event := _create_event(snapshot, visitor, outcome, now):
+        record_visit(runtime, event)
+    return outcome
+
+
+def _resolve_limited_visit(
+    runtime: Runtime, snapshot: Snapshot, visitor: Visitor, now: datetime
+) -> Outcome:
+    """Hold the counter's row lock from the read to the insert, which makes the limit exact."""
+    with runtime.engine.begin() as connection:
+        click_count = lock_visit_count(connection, snapshot.id)
+        if click_count is None:
+            return Notice("not_found")
+        outcome = decide_outcome(snapshot, visitor, now, click_count, random.random())
+        if event := _create_event(snapshot, visitor, outcome, now):
+            insert_visits(connection, [event])
+    return outcome
+
+
+def _create_event(
+    snapshot: Snapshot, visitor: Visitor, outcome: Outcome, now: datetime
+) -> VisitEvent | None:
+    if not visitor.is_countable:
+        return None
+    if isinstance(outcome, Redirect) and outcome.reason != "fallback":
+        return create_visit_event(snapshot.id, visitor, now, outcome.destination_url)
+    if isinstance(outcome, ShowPage):
+        return create_visit_event(snapshot.id, visitor, now)
+    return None

@@ -1,0 +1,6 @@
+class NetworkClient:
+    pass
+
+
+def create_network_client() -> NetworkClient:
+    return NetworkClient()
