@@ -1,0 +1,26 @@
+import { type ReactElement, useState } from "react"
+import { RefreshControl, type RefreshControlProps } from "react-native"
+
+import { useIsOnline } from "@/hooks/use-connectivity"
+import { useThemeColor } from "@/hooks/use-theme-color"
+
+type PullToRefreshProps = Omit<RefreshControlProps, "refreshing" | "onRefresh"> & {
+  onRefresh: () => Promise<unknown>
+}
+
+/** A `refreshControl` that spins for the user's pull only, not for background refetches. */
+export function PullToRefresh({ onRefresh, ...props }: PullToRefreshProps): ReactElement {
+  const [isRefreshing, setIsRefreshing] = useState(false)
+  const isOnline = useIsOnline()
+  return (
+    <RefreshControl
+      {...props}
+      tintColor={useThemeColor("muted-foreground")}
+      refreshing={isRefreshing && isOnline}
+      onRefresh={() => {
+        setIsRefreshing(true)
+        void onRefresh().finally(() => setIsRefreshing(false))
+      }}
+    />
+  )
+}

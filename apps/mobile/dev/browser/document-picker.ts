@@ -1,0 +1,3 @@
+import type { DocumentPicker } from "@/services/document-picker"
+
+export const browserDocumentPicker: DocumentPicker = {}

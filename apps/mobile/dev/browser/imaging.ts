@@ -1,0 +1,3 @@
+import type { Imaging } from "@/services/imaging"
+
+export const browserImaging: Imaging = {}

@@ -1,0 +1,3 @@
+import type { IncomingShares } from "@/services/incoming-shares"
+
+export const browserIncomingShares: IncomingShares = {}

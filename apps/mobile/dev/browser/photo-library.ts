@@ -1,0 +1,3 @@
+import type { PhotoLibrary } from "@/services/photo-library"
+
+export const browserPhotoLibrary: PhotoLibrary = {}

@@ -1,0 +1,3 @@
+import type { Printer } from "@/services/printer"
+
+export const browserPrinter: Printer = {}

@@ -1,0 +1,5 @@
+import type { Camera } from "@/services/camera"
+
+export function createFakeCamera(): Camera {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { DocumentPicker } from "@/services/document-picker"
+
+export function createFakeDocumentPicker(): DocumentPicker {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { Imaging } from "@/services/imaging"
+
+export function createFakeImaging(): Imaging {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { IncomingShares } from "@/services/incoming-shares"
+
+export function createFakeIncomingShares(): IncomingShares {
+  return {}
+}

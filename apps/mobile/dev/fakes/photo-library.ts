@@ -1,0 +1,5 @@
+import type { PhotoLibrary } from "@/services/photo-library"
+
+export function createFakePhotoLibrary(): PhotoLibrary {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { Realtime } from "@/services/realtime"
+
+export function createFakeRealtime(): Realtime {
+  return {}
+}

@@ -1,0 +1,15 @@
+const path = require("node:path")
+
+const { getDefaultConfig } = require("expo/metro-config")
+const { withUniwindConfig } = require("uniwind/metro")
+
+const config = getDefaultConfig(__dirname)
+config.watchFolders = [
+  path.resolve(__dirname, ".."),
+  path.resolve(__dirname, "../../../node_modules"),
+]
+
+module.exports = withUniwindConfig(config, {
+  cssEntryFile: "../global.css",
+  dtsFile: "../uniwind-types.d.ts",
+})

@@ -1,0 +1,99 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+
+import type { Schemas } from "@/services/api/types"
+
+import { queryKeys } from "./query-keys"
+import {
+  CURSOR_PAGING,
+  getInitialDataFromLists,
+  PERSISTED_QUERY,
+  updateListItems,
+} from "./query-options"
+import { useApi } from "./use-services"
+
+export type Link = Schemas["LinkResponse"]
+
+export function useLinks(
+  search: string,
+): UseInfiniteQueryResult<InfiniteData<Schemas["LinkList"]>> {
+  const api = useApi()
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    ...(search === "" && PERSISTED_QUERY),
+    queryKey: [...queryKeys.linkLists, { search }],
+    queryFn: ({ pageParam, signal }) =>
+      api.get("/api/links", { query: { search, cursor: pageParam }, signal }),
+    placeholderData: keepPreviousData,
+  })
+}
+
+export function useLink(linkId: string): UseQueryResult<Link> {
+  const api = useApi()
+  const queryClient = useQueryClient()
+  return useQuery({
+    ...PERSISTED_QUERY,
+    ...getInitialDataFromLists<Link>(queryClient, queryKeys.linkLists, linkId),
+    queryKey: queryKeys.getLink(linkId),
+    queryFn: ({ signal }) => api.get("/api/links/{link_id}", { path: { link_id: linkId }, signal }),
+  })
+}
+
+export function useCreateLink(): UseMutationResult<Link, Error, Schemas["LinkCreate"]> {
+  const api = useApi()
+  const cacheLink = useCacheSavedLink()
+  return useMutation({
+    mutationFn: (body) => api.post("/api/links", { body }),
+    onSuccess: cacheLink,
+  })
+}
+
+export function useUpdateLink(): UseMutationResult<
+  Link,
+  Error,
+  Schemas["LinkUpdate"] & { id: string }
+> {
+  const api = useApi()
+  const cacheLink = useCacheSavedLink()
+  return useMutation({
+    mutationFn: ({ id, ...body }) =>
+      api.patch("/api/links/{link_id}", { path: { link_id: id }, body }),
+    onSuccess: cacheLink,
+  })
+}
+
+export function useDeleteLink(): UseMutationResult<void, Error, string> {
+  const api = useApi()
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: (linkId) => api.delete("/api/links/{link_id}", { path: { link_id: linkId } }),
+    onSuccess: (_, linkId) => {
+      updateListItems<Link>(queryClient, queryKeys.linkLists, (links) =>
+        links.filter((link) => link.id !== linkId),
+      )
+      queryClient.removeQueries({ queryKey: queryKeys.getLink(linkId) })
+      for (const queryKey of [queryKeys.home, queryKeys.analytics, queryKeys.qrCodes]) {
+        void queryClient.invalidateQueries({ queryKey })
+      }
+    },
+  })
+}
+
+function useCacheSavedLink(): (link: Link) => void {
+  const queryClient = useQueryClient()
+  return (link) => {
+    queryClient.setQueryData(queryKeys.getLink(link.id), link)
+    for (const queryKey of [queryKeys.linkLists, queryKeys.home, queryKeys.qrCodes]) {
+      void queryClient.invalidateQueries({ queryKey })
+    }
+  }
+}

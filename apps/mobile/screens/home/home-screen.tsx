@@ -1,0 +1,11 @@
+import type { ReactElement } from "react"
+
+import { Screen } from "@/components/ui/screen"
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Screen title="Waypost" leading="menu">
+      {null}
+    </Screen>
+  )
+}

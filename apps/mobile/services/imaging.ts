@@ -1,0 +1,3 @@
+export type Imaging = object
+
+export const imaging: Imaging = {}

@@ -1,0 +1,3 @@
+export type IncomingShares = object
+
+export const incomingShares: IncomingShares = {}

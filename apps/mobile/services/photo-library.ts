@@ -1,0 +1,3 @@
+export type PhotoLibrary = object
+
+export const photoLibrary: PhotoLibrary = {}

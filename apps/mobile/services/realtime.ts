@@ -1,0 +1,3 @@
+export type Realtime = object
+
+export const realtime: Realtime = {}

@@ -1,0 +1,3 @@
+export type Speech = object
+
+export const speech: Speech = {}

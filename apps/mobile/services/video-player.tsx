@@ -1,0 +1,5 @@
+export type VideoPlayerProps = object
+
+export function VideoPlayer(): null {
+  return null
+}

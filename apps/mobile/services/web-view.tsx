@@ -1,0 +1,5 @@
+export type WebViewProps = object
+
+export function WebView(): null {
+  return null
+}

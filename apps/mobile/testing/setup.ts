@@ -1,0 +1,17 @@
+// The Jest mocks that the native libraries ship.
+import "react-native-gesture-handler/jestSetup"
+import { configure } from "@testing-library/react-native"
+import fc from "fast-check"
+import { setUpTests } from "react-native-reanimated"
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+)
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+)
+
+setUpTests()
+configure({ asyncUtilTimeout: 15_000 })
+fc.configureGlobal({ seed: 1, numRuns: 100 })
