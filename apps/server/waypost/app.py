@@ -27,7 +27,9 @@ from waypost.pages import views as page_views
 from waypost.qr_codes import views as qr_code_views
 from waypost.redirects import views as redirect_views
 from waypost.redirects.middleware import CachedRedirectMiddleware
+from waypost.request_logging import register_request_logging
 from waypost.runtime import EXTENSION_NAME, Runtime
+from waypost.security_headers import add_security_headers
 from waypost.system import views as system_views
 from waypost.tools import views as tool_views
 from waypost.visits.consumer import consume_visits_command
@@ -69,7 +71,9 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
         runtime = Runtime(settings, dependencies, _create_redis_client(settings), db.engine)
     app.extensions[EXTENSION_NAME] = runtime
 
+    register_request_logging(app)
     register_error_handlers(app)
+    app.after_request(add_security_headers)
     app.spec_processor(openapi.process_document)
     app.cli.add_command(consume_visits_command)
     for blueprint in BLUEPRINTS:
@@ -88,6 +92,9 @@ def _configure_app(app: APIFlask, settings: Settings) -> None:
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
         SQLALCHEMY_ENGINE_OPTIONS={
             "pool_pre_ping": True,
+            "pool_size": 8,
+            "max_overflow": 8,
+            "pool_timeout": 10,
             "hide_parameters": True,
             "connect_args": {
                 "connect_timeout": CONNECTION_TIMEOUT_SECONDS,

@@ -26,6 +26,7 @@ def create_celery(app: Flask, settings: Settings) -> "Celery[Any]":
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
         task_acks_late=True,
         task_publish_retry=False,
         beat_schedule={name: {"task": name, "schedule": time} for name, time in SCHEDULE.items()},

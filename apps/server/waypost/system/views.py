@@ -3,13 +3,14 @@
 from typing import Literal
 
 from apiflask import APIBlueprint
+from flask import Response, current_app
 from sqlalchemy import select
 
 from waypost.extensions import db
 from waypost.runtime import get_runtime
 from waypost.schemas import ResponseSchema
 
-blueprint = APIBlueprint("system", __name__, url_prefix="/api")
+blueprint = APIBlueprint("system", __name__)
 
 
 class Health(ResponseSchema):
@@ -23,7 +24,7 @@ class ClientConfig(ResponseSchema):
     sign_in_providers: list[str]
 
 
-@blueprint.get("/health")
+@blueprint.get("/api/health")
 @blueprint.output(Health)
 def get_health() -> Health:
     """Answer 200 when PostgreSQL and Redis respond, else 503."""
@@ -32,7 +33,7 @@ def get_health() -> Health:
     return Health(status="ok")
 
 
-@blueprint.get("/config")
+@blueprint.get("/api/config")
 @blueprint.output(ClientConfig)
 def get_config() -> ClientConfig:
     runtime = get_runtime()
@@ -43,3 +44,9 @@ def get_config() -> ClientConfig:
         realtime_url=settings.realtime_url or settings.public_url,
         sign_in_providers=sorted(runtime.dependencies.oidc_providers),
     )
+
+
+@blueprint.get("/robots.txt")
+@blueprint.doc(hide=True)
+def get_robots_file() -> Response:
+    return current_app.send_static_file("robots.txt")
