@@ -73,6 +73,13 @@ function createBlankLink(state: FakeState, ownerId: string): FakeLink {
 }
 
 export const linkRoutes = [
+  defineRoute("get", "/api/slugs/availability", ({ state, getUserId, query }) => {
+    getUserId()
+    const { slug } = parseFields(z.object({ slug: slugSchema }), query)
+    const targets = [...state.links.values(), ...state.pages.values()]
+    return { is_available: targets.every(({ data }) => data.slug !== slug) }
+  }),
+
   defineRoute("get", "/api/links", ({ state, getUserId, query }) => {
     const search = query.search?.toLowerCase() ?? ""
     const links = listOwnedRecords(state.links, getUserId())

@@ -2,7 +2,7 @@ import re
 from datetime import datetime
 from typing import Annotated, Literal
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import BaseModel, Field, ValidationInfo, field_validator
 
 from waypost.links.models import RuleKind
 from waypost.links.status import LinkStatus
@@ -122,3 +122,11 @@ class LinkResponse(TargetResponse):
 class LinkList(ResponseSchema):
     items: list[LinkResponse]
     next_cursor: str | None
+
+
+class SlugAvailabilityQuery(BaseModel):
+    slug: SlugText
+
+
+class SlugAvailability(ResponseSchema):
+    is_available: bool

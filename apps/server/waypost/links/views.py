@@ -3,16 +3,25 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from waypost.auth.sessions import get_current_user_id, require_session
+from waypost.links.availability import is_slug_available
 from waypost.links.editing import create_link, update_link
 from waypost.links.listing import search_links
 from waypost.links.models import Link
-from waypost.links.schemas import LinkCreate, LinkList, LinkListQuery, LinkResponse, LinkUpdate
+from waypost.links.schemas import (
+    LinkCreate,
+    LinkList,
+    LinkListQuery,
+    LinkResponse,
+    LinkUpdate,
+    SlugAvailability,
+    SlugAvailabilityQuery,
+)
 from waypost.slugs.targets import delete_target, get_owned_target
 
-blueprint = APIBlueprint("links", __name__, url_prefix="/api/links")
+blueprint = APIBlueprint("links", __name__, url_prefix="/api")
 
 
-@blueprint.get("")
+@blueprint.get("/links")
 @require_session
 @blueprint.input(LinkListQuery, location="query", arg_name="query")
 @blueprint.output(LinkList)
@@ -20,7 +29,7 @@ def list_links(query: LinkListQuery) -> LinkList:
     return LinkList.model_validate(search_links(get_current_user_id(), query))
 
 
-@blueprint.post("")
+@blueprint.post("/links")
 @require_session
 @blueprint.input(LinkCreate, arg_name="body")
 @blueprint.output(LinkResponse, status_code=201)
@@ -29,14 +38,14 @@ def post_link(body: LinkCreate) -> LinkResponse:
     return LinkResponse.model_validate(create_link(get_current_user_id(), body))
 
 
-@blueprint.get("/<uuid:link_id>")
+@blueprint.get("/links/<uuid:link_id>")
 @require_session
 @blueprint.output(LinkResponse)
 def get_link(link_id: UUID) -> LinkResponse:
     return LinkResponse.model_validate(get_owned_target(Link, get_current_user_id(), link_id))
 
 
-@blueprint.patch("/<uuid:link_id>")
+@blueprint.patch("/links/<uuid:link_id>")
 @require_session
 @blueprint.input(LinkUpdate, arg_name="body")
 @blueprint.output(LinkResponse)
@@ -46,10 +55,19 @@ def patch_link(link_id: UUID, body: LinkUpdate) -> LinkResponse:
     return LinkResponse.model_validate(update_link(link, body))
 
 
-@blueprint.delete("/<uuid:link_id>")
+@blueprint.delete("/links/<uuid:link_id>")
 @require_session
 @blueprint.output(EmptySchema, status_code=204)
 def delete_link(link_id: UUID) -> str:
     """Delete a link with its rules and visits, and free its slug."""
     delete_target(get_owned_target(Link, get_current_user_id(), link_id, for_update=True))
     return ""
+
+
+@blueprint.get("/slugs/availability")
+@require_session
+@blueprint.input(SlugAvailabilityQuery, location="query", arg_name="query")
+@blueprint.output(SlugAvailability)
+def get_slug_availability(query: SlugAvailabilityQuery) -> SlugAvailability:
+    """Tell whether a new link or page could take a slug."""
+    return SlugAvailability(is_available=is_slug_available(query.slug))
