@@ -14,6 +14,8 @@ import type { Services } from "@/services/services"
 import { useApi, useServices } from "./use-services"
 
 export const SESSION_STORAGE_KEY = "session"
+/** Secure storage cannot list its keys, so each secret has an empty entry under this prefix. */
+export const SECRET_INDEX_PREFIX = "user:secret:"
 const RENEWAL_INTERVAL_MILLISECONDS = 24 * 60 * 60 * 1000
 
 type SessionState = { session: Session | null; isRestored: boolean }
@@ -84,5 +86,10 @@ async function clearUserData(services: Services, queryClient: QueryClient): Prom
   queryClient.clear()
   await secureStorage.removeItem(SESSION_STORAGE_KEY)
   const userKeys = (await storage.getAllKeys()).filter((key) => key.startsWith("user:"))
-  await Promise.all(userKeys.map((key) => storage.removeItem(key)))
+  for (const key of userKeys) {
+    if (key.startsWith(SECRET_INDEX_PREFIX)) {
+      await secureStorage.removeItem(key.slice(SECRET_INDEX_PREFIX.length))
+    }
+    await storage.removeItem(key)
+  }
 }
