@@ -28,6 +28,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "media_files",
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_media_files_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("path", name=op.f("pk_media_files")),
+    )
+    op.create_index(op.f("ix_media_files_owner_id"), "media_files", ["owner_id"], unique=False)
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -118,6 +131,11 @@ def upgrade() -> None:
         "pages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("theme", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("avatar_path", sa.Text(), nullable=True),
+        sa.Column("seo_title", sa.Text(), nullable=True),
+        sa.Column("seo_description", sa.Text(), nullable=True),
+        sa.Column("seo_image_path", sa.Text(), nullable=True),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("slug", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
@@ -126,10 +144,32 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
+            ["avatar_path"],
+            ["media_files.path"],
+            name=op.f("fk_pages_avatar_path"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
             ["id"], ["slugs.target_id"], name=op.f("fk_pages_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["seo_image_path"],
+            ["media_files.path"],
+            name=op.f("fk_pages_seo_image_path"),
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pages")),
     )
+    op.create_index(op.f("ix_pages_avatar_path"), "pages", ["avatar_path"], unique=False)
+    op.create_index(
+        op.f("ix_pages_owner_id_created_at_id"),
+        "pages",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_pages_seo_image_path"), "pages", ["seo_image_path"], unique=False)
     op.create_table(
         "quarter_hour_totals",
         sa.Column("target_id", sa.Uuid(), nullable=False),
@@ -142,6 +182,22 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("target_id", "start_at", name=op.f("pk_quarter_hour_totals")),
+    )
+    op.create_table(
+        "tap_totals",
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("block_id", sa.Uuid(), nullable=False),
+        sa.Column("destination_url", sa.Text(), nullable=False),
+        sa.Column("tap_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["target_id"],
+            ["slugs.target_id"],
+            name=op.f("fk_tap_totals_target_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "target_id", "block_id", "destination_url", name=op.f("pk_tap_totals")
+        ),
     )
     op.create_table(
         "visits",
@@ -169,6 +225,46 @@ def upgrade() -> None:
     op.create_index(op.f("ix_visits_owner_id_at"), "visits", ["owner_id", "at"], unique=False)
     op.create_index(op.f("ix_visits_target_id_at"), "visits", ["target_id", "at"], unique=False)
     op.create_table(
+        "blocks",
+        sa.Column("page_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "heading",
+                "text",
+                "link_button",
+                "image",
+                "social_icons",
+                "divider",
+                "video_embed",
+                "contact",
+                name="type",
+                native_enum=False,
+                create_constraint=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("image_path", sa.Text(), nullable=True),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["image_path"],
+            ["media_files.path"],
+            name=op.f("fk_blocks_image_path"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["page_id"], ["pages.id"], name=op.f("fk_blocks_page_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("page_id", "id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_image_path"), "blocks", ["image_path"], unique=False)
+    op.create_table(
         "target_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("link_id", sa.Uuid(), nullable=False),
@@ -190,10 +286,16 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_target_rules_link_id"), table_name="target_rules")
     op.drop_table("target_rules")
+    op.drop_index(op.f("ix_blocks_image_path"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_index(op.f("ix_visits_target_id_at"), table_name="visits")
     op.drop_index(op.f("ix_visits_owner_id_at"), table_name="visits")
     op.drop_table("visits")
+    op.drop_table("tap_totals")
     op.drop_table("quarter_hour_totals")
+    op.drop_index(op.f("ix_pages_seo_image_path"), table_name="pages")
+    op.drop_index(op.f("ix_pages_owner_id_created_at_id"), table_name="pages")
+    op.drop_index(op.f("ix_pages_avatar_path"), table_name="pages")
     op.drop_table("pages")
     op.drop_index(op.f("ix_links_tags"), table_name="links", postgresql_using="gin")
     op.drop_index(
@@ -209,5 +311,7 @@ def downgrade() -> None:
     op.drop_table("slugs")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_index(op.f("ix_media_files_owner_id"), table_name="media_files")
+    op.drop_table("media_files")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
