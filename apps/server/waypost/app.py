@@ -16,6 +16,7 @@ from waypost.auth import views as auth_views
 from waypost.auth.sessions import TOKEN_LIFETIME
 from waypost.config import Settings
 from waypost.dependencies import Dependencies
+from waypost.direct_redis import DirectRedis
 from waypost.errors import register_error_handlers
 from waypost.extensions import db, jwt, migrate
 from waypost.home import views as home_views
@@ -24,6 +25,7 @@ from waypost.link_transfer import views as link_transfer_views
 from waypost.links import views as link_views
 from waypost.media import views as media_views
 from waypost.pages import views as page_views
+from waypost.pages import visitor_views as page_visitor_views
 from waypost.qr_codes import views as qr_code_views
 from waypost.redirects import views as redirect_views
 from waypost.redirects.middleware import CachedRedirectMiddleware
@@ -46,6 +48,7 @@ BLUEPRINTS = [
     link_views.blueprint,
     link_transfer_views.blueprint,
     page_views.blueprint,
+    page_visitor_views.blueprint,
     qr_code_views.blueprint,
     media_views.blueprint,
     analytics_views.blueprint,
@@ -67,8 +70,11 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     )
     _configure_app(app, settings)
     _register_extensions(app, settings)
+    redis = _create_redis_client(settings)
     with app.app_context():
-        runtime = Runtime(settings, dependencies, _create_redis_client(settings), db.engine)
+        runtime = Runtime(
+            settings, dependencies, redis, DirectRedis(redis.connection_pool), db.engine
+        )
     app.extensions[EXTENSION_NAME] = runtime
 
     register_request_logging(app)

@@ -9,6 +9,7 @@ from sqlalchemy import Engine
 
 from waypost.config import Settings
 from waypost.dependencies import Dependencies
+from waypost.direct_redis import DirectRedis
 
 EXTENSION_NAME = "waypost"
 
@@ -18,6 +19,7 @@ class Runtime:
     settings: Settings
     dependencies: Dependencies
     redis: Redis
+    direct_redis: DirectRedis
     engine: Engine
 
 

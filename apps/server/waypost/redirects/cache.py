@@ -9,11 +9,11 @@ import logging
 import time
 from collections.abc import Callable, Sequence
 from contextlib import suppress
-from typing import cast
 
 import msgspec
 from redis import Redis, RedisError
 
+from waypost.direct_redis import DirectRedis
 from waypost.extensions import db
 from waypost.redirects.snapshot import Snapshot
 from waypost.runtime import get_runtime
@@ -29,10 +29,10 @@ MAX_FILL_DELAY_SECONDS = 2
 _decoder = msgspec.json.Decoder(Snapshot)
 
 
-def get_cached_snapshot(redis: Redis, slug: str) -> Snapshot | None:
+def get_cached_snapshot(redis: DirectRedis, slug: str) -> Snapshot | None:
     """Return None on a miss, on a tombstone, and when Redis is unavailable."""
     try:
-        value = cast(bytes | None, redis.get(KEY_PREFIX + slug))
+        value = redis.execute_command("GET", KEY_PREFIX + slug)
     except RedisError:
         return None
     return _decoder.decode(value) if value else None

@@ -37,7 +37,7 @@ class CachedRedirectMiddleware:
         if slug is None or environ["REQUEST_METHOD"] != "GET":
             return None
         runtime = self._runtime
-        snapshot = get_cached_snapshot(runtime.redis, slug)
+        snapshot = get_cached_snapshot(runtime.direct_redis, slug)
         if (
             snapshot is None
             or snapshot.destination_url is None

@@ -19,8 +19,9 @@ def find_snapshot(runtime: Runtime, slug: str) -> Snapshot | None:
         with runtime.engine.connect() as connection:
             return load_snapshot(connection, slug)
 
-    redis = runtime.redis
-    return get_cached_snapshot(redis, slug) or fill_cache(redis, slug, load_from_database)
+    return get_cached_snapshot(runtime.direct_redis, slug) or fill_cache(
+        runtime.redis, slug, load_from_database
+    )
 
 
 def resolve_visit(runtime: Runtime, snapshot: Snapshot, visitor: Visitor) -> Outcome:

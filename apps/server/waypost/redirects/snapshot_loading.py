@@ -6,6 +6,7 @@ import msgspec
 from sqlalchemy import Connection, Select, Text, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
+from waypost.accounts.models import User
 from waypost.links.models import Link, TargetRule
 from waypost.pages.models import Page
 from waypost.redirects.snapshot import Snapshot
@@ -22,7 +23,12 @@ def _select_target(model: type[Target]) -> Select[*tuple[Any, ...]]:
             model.sensitive,
         )
         .join_from(SlugRecord, model, model.id == SlugRecord.target_id)
-        .where(SlugRecord.slug == bindparam("slug"), SlugRecord.blocked_at.is_(None))
+        .join(User, User.id == SlugRecord.owner_id)
+        .where(
+            SlugRecord.slug == bindparam("slug"),
+            SlugRecord.blocked_at.is_(None),
+            User.suspended_at.is_(None),
+        )
     )
 
 

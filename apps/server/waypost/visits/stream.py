@@ -14,7 +14,9 @@ EVENT_FIELD = b"event"
 def record_visit(runtime: Runtime, event: VisitEvent) -> None:
     """Append `event` to the stream, or store it directly when Redis is unavailable."""
     try:
-        runtime.redis.xadd(STREAM_KEY, {EVENT_FIELD: msgspec.json.encode(event)})
+        runtime.direct_redis.execute_command(
+            "XADD", STREAM_KEY, "*", EVENT_FIELD, msgspec.json.encode(event)
+        )
     except RedisError:
         # The append may have succeeded before the error; `event_id` makes the repeat harmless.
         with runtime.engine.begin() as connection:
