@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   "@expo",
   "expo",
   "uniwind",
+  "simple-icons",
   "lucide",
   "change-case",
   "crypto-es",

@@ -8,9 +8,10 @@ from flask import Flask
 
 from waypost.config import Settings
 
-TASK_MODULES = ["waypost.auth.tasks"]
+TASK_MODULES = ["waypost.auth.tasks", "waypost.media.tasks"]
 SCHEDULE = {
     "waypost.auth.tasks.delete_expired_credentials": crontab(hour=3, minute=0),
+    "waypost.media.tasks.delete_unused_media": crontab(hour=3, minute=30),
 }
 
 
