@@ -2,6 +2,9 @@ import re
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import select
+
+from waypost.links.models import Link
 
 
 def post_link(client, **fields):
@@ -84,3 +87,59 @@ def test_delete_frees_the_slug(owner):
 def test_link_of_another_owner_is_not_found(owner, other_owner, method):
     link = owner.create_link()
     assert other_owner.open(f"/api/links/{link['id']}", method=method, json={}).status_code == 404
+
+
+RULE = {"kind": "country", "value": "DE", "url": "https://example.de/"}
+ENTRY = {"url": "https://example.org/a", "weight": 50}
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_path"),
+    [
+        ({"password": "abc"}, "password"),
+        ({"click_limit": 0}, "click_limit"),
+        ({"start_at": "2027-05-01T00:00:00"}, "start_at"),
+        ({"start_at": "2027-05-01T00:00:00Z", "end_at": "2027-05-01T00:00:00Z"}, "end_at"),
+        ({"fallback_url": "https://way.example/spring"}, "fallback_url"),
+        ({"rotation": [ENTRY]}, "rotation"),
+        ({"rotation": [ENTRY] * 11}, "rotation"),
+        ({"rotation": [ENTRY, {**ENTRY, "weight": 0}]}, "rotation.1.weight"),
+        ({"rotation": [{**ENTRY, "weight": 101}, ENTRY]}, "rotation.0.weight"),
+        ({"rules": [RULE] * 51}, "rules"),
+        ({"rules": [{**RULE, "value": "Germany"}]}, "rules.0.value"),
+        ({"rules": [{**RULE, "kind": "os", "value": "windows"}]}, "rules.0.value"),
+        ({"rules": [RULE, {**RULE, "url": "https://way.example/spring"}]}, "rules.1.url"),
+        ({"tags": [str(index) for index in range(21)]}, "tags"),
+        ({"tags": [" "]}, "tags.0"),
+    ],
+)
+def test_invalid_option_is_a_field_error(owner, fields, expected_path):
+    assert list(post_link(owner, slug="spring", **fields).json["field_errors"]) == [expected_path]
+
+
+def test_patch_checks_the_end_against_the_stored_start(owner):
+    link = owner.create_link(start_at="2027-05-01T00:00:00Z")
+    response = owner.patch(f"/api/links/{link['id']}", json={"end_at": "2027-04-01T00:00:00Z"})
+    assert list(response.json["field_errors"]) == ["end_at"]
+
+
+def test_patch_stores_the_new_order_of_rules(owner):
+    rules = [RULE, {**RULE, "value": "FR"}]
+    link = owner.create_link(rules=rules)
+    owner.patch(f"/api/links/{link['id']}", json={"rules": rules[::-1]})
+    assert owner.get(f"/api/links/{link['id']}").json["rules"] == rules[::-1]
+
+
+@pytest.mark.parametrize("name", ["rules", "rotation", "tags"])
+def test_patch_empties_a_null_list(owner, name):
+    link = owner.create_link(rules=[RULE], rotation=[ENTRY, ENTRY], tags=["sale"])
+    assert owner.patch(f"/api/links/{link['id']}", json={name: None}).json[name] == []
+
+
+def test_password_is_stored_only_as_an_argon2_hash(owner, runtime):
+    response = post_link(owner, password="open sesame")
+    with runtime.engine.connect() as connection:
+        password_hash = connection.scalar(select(Link.password_hash))
+    assert password_hash.startswith("$argon2id$")
+    assert "sesame" not in response.text
+    assert "argon2" not in response.text

@@ -1,4 +1,10 @@
+from datetime import timedelta
+from itertools import product
+from typing import get_args
+
 import pytest
+
+from waypost.links.status import LinkStatus
 
 
 def list_slugs(client, **query):
@@ -30,3 +36,64 @@ def test_search_matches_slug_title_and_destination(owner, search):
 
 def test_invalid_cursor_is_a_field_error(owner):
     assert list(owner.get("/api/links?cursor=x").json["field_errors"]) == ["cursor"]
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected"),
+    [
+        ("newest", ["bbb", "aaa", "ccc"]),
+        ("oldest", ["ccc", "aaa", "bbb"]),
+        ("clicks", ["aaa", "ccc", "bbb"]),
+        ("slug", ["aaa", "bbb", "ccc"]),
+    ],
+)
+def test_sort_orders_the_list(owner, visitor, clock, sort, expected):
+    for slug, click_count in [("ccc", 1), ("aaa", 2), ("bbb", 0)]:
+        owner.create_link(slug=slug, click_limit=10)
+        clock.advance(minutes=1)
+        for _ in range(click_count):
+            visitor.get(f"/{slug}")
+    assert list_slugs(owner, sort=sort) == expected
+
+
+def test_status_filter_agrees_with_the_status_of_each_link(owner, visitor, clock):
+    times = [None, *(clock() + timedelta(seconds=offset) for offset in (-1, 0, 1))]
+    combinations = product(times, times, [None, 1, 2], [True, False])
+    for start_at, end_at, click_limit, enabled in combinations:
+        if start_at and end_at and start_at >= end_at:
+            continue
+        link = owner.create_link(click_limit=1)
+        visitor.get(f"/{link['slug']}")
+        fields = {
+            "start_at": start_at and start_at.isoformat(),
+            "end_at": end_at and end_at.isoformat(),
+            "click_limit": click_limit,
+            "enabled": enabled,
+        }
+        owner.patch(f"/api/links/{link['id']}", json=fields)
+
+    links = owner.get("/api/links?limit=100").json["items"]
+    for status in get_args(LinkStatus):
+        expected = [link["slug"] for link in links if link["status"] == status]
+        assert expected
+        assert list_slugs(owner, status=status, limit=100) == expected
+
+
+def test_tag_filter_matches_a_whole_tag(owner):
+    owner.create_link(slug="spring", tags=["print", "sale"])
+    owner.create_link(slug="other", tags=["sales"])
+    assert list_slugs(owner, tag="sale") == ["spring"]
+
+
+def test_tags_are_listed_by_use(owner):
+    owner.create_link(tags=["print", "sale", "sale"])
+    owner.create_link(tags=["sale"])
+    assert owner.get("/api/tags").json["items"] == [
+        {"name": "sale", "link_count": 2},
+        {"name": "print", "link_count": 1},
+    ]
+
+
+def test_tags_of_other_owners_are_omitted(owner, other_owner):
+    other_owner.create_link(tags=["sale"])
+    assert owner.get("/api/tags").json["items"] == []

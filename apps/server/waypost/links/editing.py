@@ -7,18 +7,23 @@ from uuid import UUID
 from waypost.errors import FieldErrors, InvalidFieldsError
 from waypost.extensions import db
 from waypost.links.models import Link, TargetRule
-from waypost.links.schemas import LinkCreate, LinkUpdate
+from waypost.links.schemas import LinkCreate, LinkDuplication, LinkResponse, LinkUpdate
 from waypost.runtime import get_runtime
 from waypost.slugs.rules import parse_slug_path
 from waypost.slugs.targets import add_target, assign_fields, commit_target_update
 
+DUPLICATED_FIELDS = set(LinkCreate.model_fields) - {"slug", "password"}
+
 
 def create_link(owner_id: UUID, body: LinkCreate) -> Link:
-    link = Link(rotation=[])
-    _apply_fields(link, body.get_provided_fields())
-    add_target(link, "link", owner_id, body.slug)
-    db.session.commit()
-    return link
+    return _insert_link(Link(rotation=[]), owner_id, body.get_provided_fields())
+
+
+def duplicate_link(source: Link, body: LinkDuplication) -> Link:
+    """Create a link with the settings and password hash of `source`, overridden by `body`."""
+    fields = LinkResponse.model_validate(source).model_dump(include=DUPLICATED_FIELDS)
+    link = Link(password_hash=source.password_hash)
+    return _insert_link(link, source.owner_id, fields | body.get_provided_fields())
 
 
 def update_link(link: Link, body: LinkUpdate) -> Link:
@@ -41,6 +46,13 @@ def find_field_errors(link: Link) -> FieldErrors:
     if link.start_at and link.end_at and link.start_at >= link.end_at:
         field_errors["end_at"] = ["Choose an end that is after the start"]
     return field_errors
+
+
+def _insert_link(link: Link, owner_id: UUID, fields: dict[str, Any]) -> Link:
+    _apply_fields(link, fields)
+    add_target(link, "link", owner_id, fields.get("slug"))
+    db.session.commit()
+    return link
 
 
 def _apply_fields(link: Link, fields: dict[str, Any]) -> None:

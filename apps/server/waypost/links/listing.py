@@ -3,14 +3,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import contains_eager
 
+from waypost.extensions import db
 from waypost.links.models import Link
-from waypost.links.schemas import LinkListQuery, LinkSort
+from waypost.links.schemas import LinkListQuery, LinkSort, TagUsage
 from waypost.pagination import ResultPage, SortOrder, paginate
 from waypost.runtime import get_current_time
 from waypost.slugs.models import SlugRecord
+
+MAX_LISTED_TAG_COUNT = 200
 
 SORT_ORDERS: dict[LinkSort, SortOrder] = {
     "newest": SortOrder(Link.created_at, Link.id),
@@ -38,6 +41,18 @@ def search_links(owner_id: UUID, query: LinkListQuery) -> ResultPage[Link]:
     if query.tag:
         statement = statement.where(Link.tags.contains([query.tag]))
     return paginate(statement, SORT_ORDERS[query.sort], query)
+
+
+def list_tags(owner_id: UUID) -> list[TagUsage]:
+    """Return the owner's `MAX_LISTED_TAG_COUNT` most used tags."""
+    tags = select(func.unnest(Link.tags).label("name")).where(Link.owner_id == owner_id).subquery()
+    rows = db.session.execute(
+        select(tags.c.name, func.count().label("link_count"))
+        .group_by(tags.c.name)
+        .order_by(func.count().desc(), tags.c.name)
+        .limit(MAX_LISTED_TAG_COUNT)
+    )
+    return [TagUsage.model_validate(row) for row in rows]
 
 
 def _build_status_expression(now: datetime) -> ColumnElement[str]:

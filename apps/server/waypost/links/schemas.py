@@ -7,6 +7,8 @@ from pydantic import BaseModel, Field, ValidationInfo, field_validator
 from waypost.links.models import RuleKind
 from waypost.links.status import LinkStatus
 from waypost.pagination import ListQuery
+from waypost.redirects.decision import NoticeKind, RedirectReason
+from waypost.redirects.user_agents import Device
 from waypost.schemas import (
     BlankAsNone,
     RequestSchema,
@@ -85,6 +87,11 @@ class LinkUpdate(LinkFields):
     slug: SlugText = ""
 
 
+class LinkDuplication(LinkFields):
+    destination_url: WebUrl = ""
+    slug: Annotated[SlugText | None, BlankAsNone] = None
+
+
 class LinkListQuery(ListQuery):
     status: LinkStatus | None = None
     tag: Tag | None = None
@@ -122,6 +129,34 @@ class LinkResponse(TargetResponse):
 class LinkList(ResponseSchema):
     items: list[LinkResponse]
     next_cursor: str | None
+
+
+class TagUsage(ResponseSchema):
+    name: str
+    link_count: int
+
+
+class TagList(ResponseSchema):
+    items: list[TagUsage]
+
+
+class SimulatedVisitor(RequestSchema):
+    country: Annotated[str, Field(pattern=f"^{RULE_VALUE_PATTERNS['country']}$")] | None = None
+    language: Annotated[str, Field(pattern=f"^{RULE_VALUE_PATTERNS['language']}$")] | None = None
+    device: Device = "desktop"
+    os: Literal["ios", "android"] | None = None
+    at: Timestamp | None = Field(default=None, description="Defaults to the current time.")
+
+
+class SimulatedRedirect(ResponseSchema):
+    destination_url: str
+    reason: RedirectReason
+    index: int | None = Field(description="The position of the rule or rotation entry.")
+
+
+class SimulationResult(ResponseSchema):
+    notices: list[NoticeKind] = Field(description="The pages that the visitor sees, in order.")
+    redirect: SimulatedRedirect | None
 
 
 class SlugAvailabilityQuery(BaseModel):
