@@ -171,17 +171,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_pages_seo_image_path"), "pages", ["seo_image_path"], unique=False)
     op.create_table(
-        "quarter_hour_totals",
-        sa.Column("target_id", sa.Uuid(), nullable=False),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("visit_count", sa.Integer(), nullable=False),
+        "rollup_cursors",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "rolled_up_until",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("'1970-01-01 00:00+00'"),
+            nullable=False,
+        ),
+        sa.Column("pending_count", sa.Integer(), server_default="0", nullable=False),
+        sa.CheckConstraint(
+            "scope_id = coalesce(target_id, owner_id)", name=op.f("ck_rollup_cursors_scope")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_rollup_cursors_owner_id"), ondelete="CASCADE"
+        ),
         sa.ForeignKeyConstraint(
             ["target_id"],
             ["slugs.target_id"],
-            name=op.f("fk_quarter_hour_totals_target_id"),
+            name=op.f("fk_rollup_cursors_target_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("target_id", "start_at", name=op.f("pk_quarter_hour_totals")),
+        sa.PrimaryKeyConstraint("scope_id", name=op.f("pk_rollup_cursors")),
+        sa.UniqueConstraint("owner_id", name=op.f("uq_rollup_cursors_owner_id")),
+        sa.UniqueConstraint("target_id", name=op.f("uq_rollup_cursors_target_id")),
     )
     op.create_table(
         "tap_totals",
@@ -265,6 +280,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_image_path"), "blocks", ["image_path"], unique=False)
     op.create_table(
+        "dimension_totals",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("dimension", sa.Text(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("visit_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["rollup_cursors.scope_id"],
+            name=op.f("fk_dimension_totals_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "scope_id", "dimension", "day", "value", name=op.f("pk_dimension_totals")
+        ),
+    )
+    op.create_table(
+        "quarter_hour_totals",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("visit_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scope_id"],
+            ["rollup_cursors.scope_id"],
+            name=op.f("fk_quarter_hour_totals_scope_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("scope_id", "start_at", name=op.f("pk_quarter_hour_totals")),
+    )
+    op.create_table(
         "target_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("link_id", sa.Uuid(), nullable=False),
@@ -286,13 +331,15 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_target_rules_link_id"), table_name="target_rules")
     op.drop_table("target_rules")
+    op.drop_table("quarter_hour_totals")
+    op.drop_table("dimension_totals")
     op.drop_index(op.f("ix_blocks_image_path"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_visits_target_id_at"), table_name="visits")
     op.drop_index(op.f("ix_visits_owner_id_at"), table_name="visits")
     op.drop_table("visits")
     op.drop_table("tap_totals")
-    op.drop_table("quarter_hour_totals")
+    op.drop_table("rollup_cursors")
     op.drop_index(op.f("ix_pages_seo_image_path"), table_name="pages")
     op.drop_index(op.f("ix_pages_owner_id_created_at_id"), table_name="pages")
     op.drop_index(op.f("ix_pages_avatar_path"), table_name="pages")

@@ -8,6 +8,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
+from waypost.analytics.rollups import subtract_target_from_account
 from waypost.errors import ApiError, NotFoundError
 from waypost.extensions import db
 from waypost.redirects.cache import commit_with_invalidation
@@ -89,5 +90,6 @@ def commit_target_update(target: Target) -> None:
 
 
 def delete_target(target: Target) -> None:
+    subtract_target_from_account(db.session.connection(), target.owner_id, target.id)
     db.session.execute(delete(SlugRecord).where(SlugRecord.target_id == target.id))
     commit_with_invalidation([target.slug])

@@ -19,7 +19,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 
-from waypost.analytics.rollups import build_rollup_statements
+from waypost.analytics.rollups import build_rollup_statements, roll_up_full_chunks
 from waypost.slugs.models import SlugRecord
 from waypost.visits.events import VisitEvent
 from waypost.visits.models import Visit
@@ -29,6 +29,7 @@ class TargetCount(NamedTuple):
     owner_id: UUID
     target_id: UUID
     visit_count: int
+    added_count: int
 
 
 # The fixed order prevents deadlocks between consumers. The locks also keep the targets from
@@ -68,7 +69,9 @@ _INSERT_VISITS = (
     update(SlugRecord)
     .where(SlugRecord.target_id == _increments.c.target_id)
     .values(visit_count=SlugRecord.visit_count + _increments.c.size)
-    .returning(SlugRecord.owner_id, SlugRecord.target_id, SlugRecord.visit_count)
+    .returning(
+        SlugRecord.owner_id, SlugRecord.target_id, SlugRecord.visit_count, _increments.c.size
+    )
     .add_cte(*(statement.cte() for statement in build_rollup_statements(_inserted)))
 )
 
@@ -77,7 +80,9 @@ def insert_visits(connection: Connection, events: Sequence[VisitEvent]) -> list[
     """Store `events` in the caller's transaction, and return the changed targets' new totals."""
     connection.execute(_LOCK_TARGETS, {"target_ids": list({event.target_id for event in events})})
     rows = connection.execute(_INSERT_VISITS, {"events": msgspec.json.encode(events).decode()})
-    return [TargetCount(*row) for row in rows]
+    target_counts = [TargetCount(*row) for row in rows]
+    roll_up_full_chunks(connection, target_counts)
+    return target_counts
 
 
 def lock_visit_count(connection: Connection, target_id: str) -> int | None:
