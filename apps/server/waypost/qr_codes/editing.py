@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from waypost.errors import InvalidFieldsError, NotFoundError
 from waypost.extensions import db
 from waypost.links.models import Link
+from waypost.media.storage import require_owned_media
 from waypost.qr_codes.models import QrCode, get_scan_url
 from waypost.qr_codes.payloads import MAX_BYTE_COUNTS, PAYLOAD_SCHEMAS
 from waypost.qr_codes.schemas import QrCodeCreate, QrCodeUpdate
@@ -39,6 +40,7 @@ def _apply_fields(qr_code: QrCode, fields: dict[str, Any]) -> None:
     if (qr_code.payload, qr_code.link_id) != previous_content:
         _attach_link(qr_code)
     if qr_code.logo_path:
+        require_owned_media(qr_code.owner_id, {"logo_path": qr_code.logo_path})
         qr_code.ecc = "H"
     _check_capacity(qr_code)
     qr_code.updated_at = get_current_time()

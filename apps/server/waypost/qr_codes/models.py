@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from waypost.extensions import Model
 from waypost.links.models import Link
+from waypost.media.models import create_media_path_column
+from waypost.media.storage import get_media_url
 from waypost.qr_codes.payloads import QrTemplate
 from waypost.redirects.visitor import QR_MARKER
 
@@ -24,7 +26,6 @@ def get_scan_url(link: Link) -> str:
 class QrCode(Model):
     __tablename__ = "qr_codes"
     __table_args__ = (
-        CheckConstraint(f"template IN {get_args(QrTemplate)}", name="template"),
         CheckConstraint(f"ecc IN {get_args(ErrorCorrectionLevel)}", name="ecc"),
         CheckConstraint(f"frame IN {get_args(QrFrame)}", name="frame"),
         CheckConstraint("logo_path IS NULL OR ecc = 'H'", name="logo_requires_ecc_h"),
@@ -41,7 +42,7 @@ class QrCode(Model):
     fg2: Mapped[str | None]
     gradient_angle: Mapped[int | None]
     bg: Mapped[str]
-    logo_path: Mapped[str | None]
+    logo_path: Mapped[str | None] = create_media_path_column()
     ecc: Mapped[ErrorCorrectionLevel] = mapped_column(Text)
     frame: Mapped[QrFrame] = mapped_column(Text)
     caption: Mapped[str]
@@ -54,6 +55,10 @@ class QrCode(Model):
     updated_at: Mapped[datetime]
 
     link: Mapped[Link | None] = relationship(lazy="selectin")
+
+    @property
+    def logo_url(self) -> str | None:
+        return get_media_url(self.logo_path) if self.logo_path else None
 
     @property
     def link_state(self) -> QrLinkState | None:

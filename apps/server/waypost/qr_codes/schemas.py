@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field, StringConstraints
 
+from waypost.media.schemas import MediaPath
 from waypost.pagination import ListQuery
 from waypost.qr_codes.models import ErrorCorrectionLevel, QrFrame, QrLinkState
 from waypost.qr_codes.payloads import QrPayload, QrTemplate
@@ -22,7 +23,7 @@ class QrCodeFields(RequestSchema):
     fg2: QrColor | None = None
     gradient_angle: int | None = Field(default=None, ge=0, le=360)
     bg: QrColor = "#FFFFFF"
-    logo_path: Annotated[str, constrain_text(200, min_length=1)] | None = None
+    logo_path: MediaPath | None = None
     ecc: ErrorCorrectionLevel = "M"
     frame: QrFrame = "none"
     caption: Annotated[str, constrain_text(30)] = ""
@@ -61,6 +62,7 @@ class QrCodeResponse(ResponseSchema):
     gradient_angle: int | None
     bg: str
     logo_path: str | None
+    logo_url: str | None
     ecc: ErrorCorrectionLevel
     frame: QrFrame
     caption: str
