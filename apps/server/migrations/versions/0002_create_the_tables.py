@@ -297,6 +297,59 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "qr_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("template", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fg", sa.Text(), nullable=False),
+        sa.Column("fg2", sa.Text(), nullable=True),
+        sa.Column("gradient_angle", sa.Integer(), nullable=True),
+        sa.Column("bg", sa.Text(), nullable=False),
+        sa.Column("logo_path", sa.Text(), nullable=True),
+        sa.Column("ecc", sa.Text(), nullable=False),
+        sa.Column("frame", sa.Text(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=True),
+        sa.Column("is_trackable", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("ecc IN ('L', 'M', 'Q', 'H')", name=op.f("ck_qr_codes_ecc")),
+        sa.CheckConstraint(
+            "frame IN ('none', 'outline', 'footer', 'header')", name=op.f("ck_qr_codes_frame")
+        ),
+        sa.CheckConstraint(
+            "link_id IS NULL OR template = 'url'",
+            name=op.f("ck_qr_codes_link_requires_url_template"),
+        ),
+        sa.CheckConstraint(
+            "logo_path IS NULL OR ecc = 'H'", name=op.f("ck_qr_codes_logo_requires_ecc_h")
+        ),
+        sa.ForeignKeyConstraint(
+            ["link_id"], ["links.id"], name=op.f("fk_qr_codes_link_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["logo_path"],
+            ["media_files.path"],
+            name=op.f("fk_qr_codes_logo_path"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_qr_codes_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_qr_codes")),
+    )
+    op.create_index(op.f("ix_qr_codes_link_id"), "qr_codes", ["link_id"], unique=False)
+    op.create_index(op.f("ix_qr_codes_logo_path"), "qr_codes", ["logo_path"], unique=False)
+    op.create_index(
+        op.f("ix_qr_codes_owner_id_created_at_id"),
+        "qr_codes",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "quarter_hour_totals",
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
@@ -332,6 +385,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_target_rules_link_id"), table_name="target_rules")
     op.drop_table("target_rules")
     op.drop_table("quarter_hour_totals")
+    op.drop_index(op.f("ix_qr_codes_owner_id_created_at_id"), table_name="qr_codes")
+    op.drop_index(op.f("ix_qr_codes_logo_path"), table_name="qr_codes")
+    op.drop_index(op.f("ix_qr_codes_link_id"), table_name="qr_codes")
+    op.drop_table("qr_codes")
     op.drop_table("dimension_totals")
     op.drop_index(op.f("ix_blocks_image_path"), table_name="blocks")
     op.drop_table("blocks")
