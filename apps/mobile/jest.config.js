@@ -4,7 +4,6 @@ const ES_MODULE_PACKAGES = [
   "@react-navigation",
   "@rn-primitives",
   "@shopify",
-  "@adobe",
   "@expo",
   "expo",
   "uniwind",
@@ -17,12 +16,8 @@ const ES_MODULE_PACKAGES = [
   "marked",
   "standard-navigation",
   "uuid",
-  "html-crush",
-  "codsen-",
-  "ranges-",
-  "string-",
-  "arrayiffy-",
-  "rfdc",
+  "htmlparser2",
+  "dom(elementtype|handler|utils|-serializer)",
 ]
 
 function createProject(platform) {

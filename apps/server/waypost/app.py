@@ -28,7 +28,7 @@ from waypost.pages import views as page_views
 from waypost.pages import visitor_views as page_visitor_views
 from waypost.qr_codes import views as qr_code_views
 from waypost.redirects import views as redirect_views
-from waypost.redirects.middleware import CachedRedirectMiddleware
+from waypost.redirects.middleware import RedirectMiddleware
 from waypost.request_logging import register_request_logging
 from waypost.runtime import EXTENSION_NAME, Runtime
 from waypost.security_headers import add_security_headers
@@ -85,8 +85,10 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
 
-    proxy_fix = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)
-    app.wsgi_app = CachedRedirectMiddleware(proxy_fix, runtime)  # type: ignore[method-assign]
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
+    )
+    app.wsgi_app = RedirectMiddleware(app, runtime)  # type: ignore[method-assign]
     return app
 
 

@@ -234,8 +234,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["target_id"], ["slugs.target_id"], name=op.f("fk_visits_target_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
-        sa.UniqueConstraint("event_id", name=op.f("uq_visits_event_id")),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_visits")),
     )
     op.create_index(op.f("ix_visits_owner_id_at"), "visits", ["owner_id", "at"], unique=False)
     op.create_index(op.f("ix_visits_target_id_at"), "visits", ["target_id", "at"], unique=False)

@@ -51,6 +51,31 @@ def test_edit_applies_to_the_next_visit(owner, visitor):
     assert visitor.get("/spring").location == "https://example.org/new"
 
 
+def test_edit_through_another_instance_applies_to_the_next_visit(owner, app_factory):
+    visitor = create_visitor(app_factory(geo_header="X-Country"))
+    link = owner.create_link(slug="spring")
+    visitor.get("/spring")
+    visitor.get("/spring")
+    owner.patch(f"/api/links/{link['id']}", json={"destination_url": "https://example.org/new"})
+    assert visitor.get("/spring").location == "https://example.org/new"
+
+
+def test_visit_after_an_edit_is_counted_once(owner, visitor, consume_visits):
+    link = owner.create_link(slug="spring")
+    visitor.get("/spring")
+    owner.patch(f"/api/links/{link['id']}", json={"destination_url": "https://example.org/new"})
+    visitor.get("/spring")
+    consume_visits()
+    assert owner.get(f"/api/links/{link['id']}").json["click_count"] == 2
+
+
+def test_database_outage_shows_the_error_page(app_factory):
+    app = app_factory(database_url=f"postgresql://127.0.0.1:{find_free_port()}/waypost")
+    response = create_visitor(app).get("/spring")
+    assert response.status_code == 503
+    assert "Something went wrong" in response.text
+
+
 def test_delete_applies_to_the_next_visit(owner, visitor):
     link = owner.create_link(slug="spring")
     visitor.get("/spring")

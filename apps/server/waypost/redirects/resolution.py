@@ -1,8 +1,12 @@
 """Applies the redirect decision to a request: finds the snapshot, decides, stores the visit."""
 
 import random
+from contextlib import suppress
 from datetime import datetime
 
+from redis import RedisError
+
+from waypost.realtime.events import publish_visit_counts
 from waypost.redirects.cache import fill_cache, get_cached_snapshot
 from waypost.redirects.decision import Notice, Outcome, Redirect, ShowPage, decide_outcome
 from waypost.redirects.snapshot import Snapshot
@@ -17,6 +21,7 @@ from waypost.visits.stream import record_visit
 def find_snapshot(runtime: Runtime, slug: str) -> Snapshot | None:
     def load_from_database() -> Snapshot | None:
         with runtime.engine.connect() as connection:
+            connection.execution_options(isolation_level="AUTOCOMMIT")
             return load_snapshot(connection, slug)
 
     return get_cached_snapshot(runtime.direct_redis, slug) or fill_cache(
@@ -24,19 +29,19 @@ def find_snapshot(runtime: Runtime, slug: str) -> Snapshot | None:
     )
 
 
-def resolve_visit(runtime: Runtime, snapshot: Snapshot, visitor: Visitor) -> Outcome:
+def resolve_visit(runtime: Runtime, snapshot: Snapshot, visitor: Visitor, event_id: str) -> Outcome:
     """Decide the outcome. A counted visit is durable when this returns."""
     now = runtime.dependencies.clock()
     if snapshot.click_limit is not None:
-        return _resolve_limited_visit(runtime, snapshot, visitor, now)
+        return _resolve_limited_visit(runtime, snapshot, visitor, now, event_id)
     outcome = decide_outcome(snapshot, visitor, now, 0, random.random())
-    if event := _create_event(snapshot, visitor, outcome, now):
+    if event := create_outcome_event(snapshot, visitor, outcome, now, event_id):
         record_visit(runtime, event)
     return outcome
 
 
 def _resolve_limited_visit(
-    runtime: Runtime, snapshot: Snapshot, visitor: Visitor, now: datetime
+    runtime: Runtime, snapshot: Snapshot, visitor: Visitor, now: datetime, event_id: str
 ) -> Outcome:
     """Hold the counter's row lock from the read to the insert, which makes the limit exact."""
     with runtime.engine.begin() as connection:
@@ -44,18 +49,24 @@ def _resolve_limited_visit(
         if click_count is None:
             return Notice("not_found")
         outcome = decide_outcome(snapshot, visitor, now, click_count, random.random())
-        if event := _create_event(snapshot, visitor, outcome, now):
-            insert_visits(connection, [event])
+        event = create_outcome_event(snapshot, visitor, outcome, now, event_id)
+        if event is None:
+            return outcome
+        target_counts = insert_visits(connection, [event])
+    with suppress(RedisError):
+        publish_visit_counts(runtime, target_counts)
     return outcome
 
 
-def _create_event(
-    snapshot: Snapshot, visitor: Visitor, outcome: Outcome, now: datetime
+def create_outcome_event(
+    snapshot: Snapshot, visitor: Visitor, outcome: Outcome, now: datetime, event_id: str
 ) -> VisitEvent | None:
     if not visitor.is_countable:
         return None
     if isinstance(outcome, Redirect) and outcome.reason != "fallback":
-        return create_visit_event(snapshot.id, visitor, now, outcome.destination_url)
+        return create_visit_event(
+            snapshot.id, visitor, now, outcome.destination_url, event_id=event_id
+        )
     if isinstance(outcome, ShowPage):
-        return create_visit_event(snapshot.id, visitor, now)
+        return create_visit_event(snapshot.id, visitor, now, event_id=event_id)
     return None

@@ -3,15 +3,15 @@
 from functools import lru_cache
 from typing import Literal, NamedTuple
 
-from crawlerdetect import CrawlerDetect
 from ua_parser import Domain, Parser, load_lazy_builtins
 from ua_parser.regex import Resolver
+
+from waypost.redirects.bots import is_bot
 
 MAX_USER_AGENT_LENGTH = 512
 
 Device = Literal["phone", "tablet", "desktop"]
 
-_crawler_detector = CrawlerDetect()
 _parser = Parser(Resolver(load_lazy_builtins()))
 _OS_NAMES = {"Mac OS X": "macOS", "Chrome OS": "ChromeOS"}
 _BROWSER_NAMES = {
@@ -41,7 +41,8 @@ def classify_user_agent(header: str) -> UserAgent:
     os_name = result.os.family if result.os else None
     browser_name = result.user_agent.family if result.user_agent else None
     return UserAgent(
-        is_bot=not header.strip() or _crawler_detector.is_crawler(header),
+        # The list misses some preview fetchers; no person's client lacks both an OS and a browser.
+        is_bot=(os_name is None and browser_name is None) or is_bot(header),
         device=_classify_device(header),
         os=os_name and _OS_NAMES.get(os_name, os_name),
         browser=browser_name and _BROWSER_NAMES.get(browser_name, browser_name),

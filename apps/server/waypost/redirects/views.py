@@ -7,6 +7,7 @@ from waypost.pages.public import render_public_page
 from waypost.rate_limits import RateLimit, RateLimitError, get_client_address
 from waypost.redirects.decision import Notice, Redirect
 from waypost.redirects.grants import create_grant, get_request_visitor, read_grant, write_grant
+from waypost.redirects.middleware import SNAPSHOT_ENVIRON_KEY
 from waypost.redirects.passwords import verify_password
 from waypost.redirects.resolution import find_snapshot, resolve_visit
 from waypost.redirects.responses import VerbatimRedirect
@@ -15,6 +16,7 @@ from waypost.redirects.visitor import escape_query, parse_referrer_host
 from waypost.runtime import get_runtime
 from waypost.slugs.rules import parse_slug_path
 from waypost.visitor_pages import render_notice
+from waypost.visits.events import generate_event_id
 
 blueprint = APIBlueprint("redirects", __name__, enable_openapi=False)
 
@@ -25,7 +27,7 @@ GATE_FAILURES = RateLimit("gate_failures", max_count=10, window_seconds=60)
 def open_target(path_segment: str) -> Response:
     _, snapshot = _find_requested_target(path_segment)
     visitor = get_request_visitor(snapshot)
-    outcome = resolve_visit(get_runtime(), snapshot, visitor)
+    outcome = resolve_visit(get_runtime(), snapshot, visitor, generate_event_id())
     if isinstance(outcome, Redirect):
         return VerbatimRedirect(outcome.location)
     if isinstance(outcome, Notice):
@@ -60,8 +62,13 @@ def submit_gate(path_segment: str) -> Response:
 
 def _find_requested_target(path_segment: str) -> tuple[str, Snapshot]:
     slug = parse_slug_path(f"/{path_segment}")
-    snapshot = find_snapshot(get_runtime(), slug) if slug else None
-    if slug is None or snapshot is None or not snapshot.enabled:
+    if slug is None:
+        abort(404)
+    if SNAPSHOT_ENVIRON_KEY in request.environ:
+        snapshot = request.environ[SNAPSHOT_ENVIRON_KEY]
+    else:
+        snapshot = find_snapshot(get_runtime(), slug)
+    if snapshot is None or not snapshot.enabled:
         abort(404)
     return slug, snapshot
 

@@ -1,6 +1,7 @@
 """A visit on its way to PostgreSQL."""
 
-import os
+import random
+import time
 from datetime import datetime
 
 from msgspec import Struct
@@ -24,16 +25,21 @@ class VisitEvent(Struct):
     block_id: str | None = None
 
 
+def generate_event_id() -> str:
+    # The time prefix keeps inserts at the end of the index.
+    return f"{time.time_ns() // 1_000_000:012x}{random.getrandbits(80):020x}"
+
+
 def create_visit_event(
     target_id: str,
     visitor: Visitor,
     at: datetime,
     destination_url: str | None = None,
     block_id: str | None = None,
+    event_id: str | None = None,
 ) -> VisitEvent:
     return VisitEvent(
-        # The time prefix keeps inserts at the end of the unique index.
-        event_id=f"{int(at.timestamp() * 1000):012x}{os.urandom(10).hex()}",
+        event_id=event_id or generate_event_id(),
         target_id=target_id,
         at=at,
         device=visitor.device,

@@ -14,8 +14,8 @@ class Visit(Model):
     __tablename__ = "visits"
     __table_args__ = (Index(None, "target_id", "at"), Index(None, "owner_id", "at"))
 
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    event_id: Mapped[UUID] = mapped_column(unique=True)
+    id: Mapped[int] = mapped_column(BigInteger, Identity())
+    event_id: Mapped[UUID] = mapped_column(primary_key=True)
     target_id: Mapped[UUID] = mapped_column(ForeignKey("slugs.target_id", ondelete="CASCADE"))
     target_type: Mapped[TargetType] = mapped_column(Text)
     owner_id: Mapped[UUID]
