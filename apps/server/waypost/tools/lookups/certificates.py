@@ -18,7 +18,7 @@ from waypost.tools.reports import (
     format_date,
     format_expiry,
 )
-from waypost.tools.schemas import ToolReport, ToolSummary
+from waypost.tools.schemas import Tone, ToolReport, ToolSummary
 from waypost.tools.web_addresses import DEFAULT_PORTS, WebAddress
 
 RENEWAL_WARNING_PERIOD = timedelta(days=14)
@@ -81,7 +81,7 @@ def _summarize_certificate(
     if error:
         detail = expiry if expires_at < now else "Browsers may warn visitors about this site"
         return create_summary("danger", describe_verification_error(error), detail)
-    tone = "warning" if expires_at - now < RENEWAL_WARNING_PERIOD else "success"
+    tone: Tone = "warning" if expires_at - now < RENEWAL_WARNING_PERIOD else "success"
     return create_summary(tone, "Valid certificate", expiry)
 
 

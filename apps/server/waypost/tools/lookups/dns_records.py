@@ -12,7 +12,7 @@ from waypost.tools.addresses import IpAddress, parse_ip_address
 from waypost.tools.network_client import NetworkSession, await_optional
 from waypost.tools.network_errors import HostNotFoundError
 from waypost.tools.reports import create_report, create_section, create_summary, format_count
-from waypost.tools.schemas import ToolReport
+from waypost.tools.schemas import Tone, ToolReport
 from waypost.tools.web_addresses import WebAddress
 
 OPTIONAL_QUERY_TIMEOUT_SECONDS = 3
@@ -45,8 +45,10 @@ async def look_up_dns(session: NetworkSession, address: WebAddress) -> ToolRepor
         create_section(title, [(name, value) for name in names for value in values[name]])
         for title, names in RECORD_TYPES_BY_SECTION.items()
     ]
-    tone = "success" if record_count else "warning"
-    return create_report(create_summary(tone, format_count(record_count, "record"), host), *sections)
+    tone: Tone = "success" if record_count else "warning"
+    return create_report(
+        create_summary(tone, format_count(record_count, "record"), host), *sections
+    )
 
 
 async def query_optional_records(session: NetworkSession, name: str, record_type: str) -> list[str]:

@@ -12,7 +12,7 @@ from waypost.tools.reports import (
     format_date,
     format_expiry,
 )
-from waypost.tools.schemas import ToolReport, ToolSummary
+from waypost.tools.schemas import Tone, ToolReport, ToolSummary
 from waypost.tools.web_addresses import WebAddress, get_registrable_domain
 
 
@@ -50,5 +50,5 @@ def _summarize_registration(domain: str, registration: Registration) -> ToolSumm
     now, expires_at = get_current_time(), registration.expires_at
     if expires_at is None:
         return create_summary("success", "Registered", domain)
-    tone = "success" if expires_at > now else "warning"
+    tone: Tone = "success" if expires_at > now else "warning"
     return create_summary(tone, "Registered", format_expiry(expires_at, now))

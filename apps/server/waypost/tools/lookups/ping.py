@@ -5,7 +5,7 @@ import time
 
 from waypost.tools.network_client import NetworkSession, await_optional
 from waypost.tools.reports import create_report, create_section, create_summary
-from waypost.tools.schemas import ToolReport
+from waypost.tools.schemas import Tone, ToolReport
 from waypost.tools.web_addresses import WebAddress
 
 ATTEMPT_COUNT = 4
@@ -22,7 +22,7 @@ async def measure_ping(session: NetworkSession, address: WebAddress) -> ToolRepo
     detail = f"{len(durations)} of {ATTEMPT_COUNT} connections answered"
     rows = [("Address", ip_address), ("Port", str(address.port))]
     if durations:
-        tone = "success" if len(durations) == ATTEMPT_COUNT else "warning"
+        tone: Tone = "success" if len(durations) == ATTEMPT_COUNT else "warning"
         average = _format_duration(statistics.mean(durations))
         summary = create_summary(tone, f"{average} on average", detail)
         rows.append(("Fastest", _format_duration(min(durations))))

@@ -20,7 +20,7 @@ from waypost.tools.reports import (
     format_count,
     format_date,
 )
-from waypost.tools.schemas import ToolReport
+from waypost.tools.schemas import Tone, ToolReport
 from waypost.tools.web_addresses import WebAddress, convert_host_to_unicode, get_registrable_domain
 
 NEW_DOMAIN_AGE = timedelta(days=90)
@@ -55,7 +55,7 @@ async def check_url_safety(session: NetworkSession, address: WebAddress) -> Tool
     warning_rows = [(item.label, item.text) for item in findings if item.is_warning]
     other_rows = [(item.label, item.text) for item in findings if not item.is_warning]
     if warning_rows:
-        tone = "warning" if len(warning_rows) == 1 else "danger"
+        tone: Tone = "warning" if len(warning_rows) == 1 else "danger"
         title = format_count(len(warning_rows), "warning sign")
         summary = create_summary(tone, title, "Take care before you open this link")
     else:
