@@ -28,3 +28,14 @@ def test_refresh_extends_the_session(app, owner, clock):
 @pytest.mark.parametrize("token", ["", "garbage", "a.b.c"])
 def test_malformed_token_is_unauthorized(app, token):
     assert ApiClient(app, token).get("/api/links").json["code"] == "unauthorized"
+
+
+def test_sign_out_everywhere_revokes_the_tokens_of_every_device(owner, sign_in):
+    devices = [owner, sign_in("owner@example.org")]
+    owner.post("/api/auth/sign-out-everywhere")
+    assert [device.get("/api/links").status_code for device in devices] == [401, 401]
+
+
+def test_sign_out_everywhere_keeps_other_users_signed_in(owner, other_owner):
+    owner.post("/api/auth/sign-out-everywhere")
+    assert other_owner.get("/api/links").status_code == 200

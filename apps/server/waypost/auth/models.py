@@ -29,3 +29,16 @@ class UserSession(Model):
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class SocialIdentity(Model):
+    """A Google or Apple account that signs in to a user."""
+
+    __tablename__ = "social_identities"
+
+    provider: Mapped[str] = mapped_column(primary_key=True)
+    # The `sub` claim, which is stable when the provider account's email changes.
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # Stored only to revoke it when the user is deleted.
+    encrypted_refresh_token: Mapped[str | None]

@@ -11,6 +11,7 @@ from flask import g, request
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import delete
 
 from waypost.accounts.models import User
 from waypost.auth.models import UserSession
@@ -45,6 +46,11 @@ def end_session(session: UserSession) -> None:
     db.session.commit()
 
 
+def end_user_sessions(user_id: UUID) -> None:
+    """Revoke every token of the user, in the caller's transaction."""
+    db.session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+
+
 def find_session(token: str) -> UserSession | None:
     """Return the session of `token`, or None if the token is invalid, expired or revoked."""
     try:
@@ -52,7 +58,10 @@ def find_session(token: str) -> UserSession | None:
     except (PyJWTError, JWTExtendedException):
         return None
     session = db.session.get(UserSession, UUID(claims["sid"]))
-    return session if session and session.expires_at > get_current_time() else None
+    # A sign-in that raced with a suspension leaves a session behind.
+    if session is None or session.user.suspended_at:
+        return None
+    return session if session.expires_at > get_current_time() else None
 
 
 def require_session(view: View) -> View:

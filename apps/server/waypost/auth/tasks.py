@@ -1,11 +1,14 @@
 from celery import shared_task
 from flask import render_template
 from flask_mail import Message
+from requests import RequestException
 from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
 
 from waypost.auth.codes import issue_code
+from waypost.auth.identities import decrypt_refresh_token
 from waypost.auth.models import SignInCode, UserSession
+from waypost.auth.oidc_client import revoke_refresh_token
 from waypost.extensions import db
 from waypost.runtime import get_current_time, get_runtime
 
@@ -23,6 +26,14 @@ def send_sign_in_code(email: str) -> None:
             html=render_template("mail/sign_in_code.html", code=code),
         )
     )
+
+
+@shared_task(
+    autoretry_for=(RequestException,), retry_backoff=30, retry_backoff_max=1800, max_retries=50
+)
+def revoke_provider_token(provider_name: str, encrypted_refresh_token: str) -> None:
+    provider = get_runtime().dependencies.oidc_providers[provider_name]
+    revoke_refresh_token(provider, decrypt_refresh_token(encrypted_refresh_token))
 
 
 @shared_task
