@@ -23,10 +23,12 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("email <> ''", name=op.f("ck_users_email_not_empty")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_deleted_at"), "users", ["deleted_at"], unique=False)
     op.create_table(
         "media_files",
         sa.Column("path", sa.Text(), nullable=False),
@@ -72,6 +74,20 @@ def upgrade() -> None:
         "slugs",
         ["owner_id", "target_type", "visit_count", "target_id"],
         unique=False,
+    )
+    op.create_table(
+        "social_identities",
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_social_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_social_identities")),
+    )
+    op.create_index(
+        op.f("ix_social_identities_user_id"), "social_identities", ["user_id"], unique=False
     )
     op.create_table(
         "links",
@@ -410,11 +426,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_links_owner_id_slug_id"), table_name="links")
     op.drop_index(op.f("ix_links_owner_id_created_at_id"), table_name="links")
     op.drop_table("links")
+    op.drop_index(op.f("ix_social_identities_user_id"), table_name="social_identities")
+    op.drop_table("social_identities")
     op.drop_index(op.f("ix_slugs_owner_id_target_type_visit_count_target_id"), table_name="slugs")
     op.drop_table("slugs")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_index(op.f("ix_media_files_owner_id"), table_name="media_files")
     op.drop_table("media_files")
+    op.drop_index(op.f("ix_users_deleted_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")

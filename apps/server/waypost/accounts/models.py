@@ -14,5 +14,7 @@ class User(Model):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime]
-    # Set by an operator. A suspended user cannot sign in.
+    # A suspended user cannot sign in, and their slugs are not found.
     suspended_at: Mapped[datetime | None]
+    # Set from the deletion request until the purge removes the row.
+    deleted_at: Mapped[datetime | None] = mapped_column(index=True)
