@@ -156,6 +156,10 @@ class BlockFields(RequestSchema, from_attributes=True):
     def is_visible_at(self, now: datetime) -> bool:
         return not self.hidden and (self.start_at or now) <= now <= (self.end_at or now)
 
+    def get_destination_urls(self) -> list[str]:
+        """Return the URLs of the block's counted links, in display order."""
+        return []
+
 
 class HeadingBlock(BlockFields):
     type: Literal["heading"]
@@ -171,15 +175,24 @@ class LinkButtonBlock(BlockFields):
     type: Literal["link_button"]
     data: LinkButtonData
 
+    def get_destination_urls(self) -> list[str]:
+        return [self.data.url]
+
 
 class ImageBlock(BlockFields):
     type: Literal["image"]
     data: ImageData
 
+    def get_destination_urls(self) -> list[str]:
+        return [self.data.url] if self.data.url else []
+
 
 class SocialIconsBlock(BlockFields):
     type: Literal["social_icons"]
     data: SocialIconsData
+
+    def get_destination_urls(self) -> list[str]:
+        return [profile.url for profile in self.data.profiles]
 
 
 class DividerBlock(BlockFields):

@@ -42,8 +42,10 @@ def parse_embed(url: str) -> Embed | None:
 
 
 def _parse_youtube_url(path: str, parameters: Parameters) -> Embed | None:
-    video_path = f"/{parameters.get('v', '')}" if path == "/watch" else path
-    match = re.fullmatch(r"(?:/embed|/shorts|/live)?/([\w-]{11})", video_path, re.ASCII)
+    video_path = f"/embed/{parameters.get('v', '')}" if path == "/watch" else path
+    # "videoseries" has the length of a video id, but names a playlist.
+    pattern = r"/(?:embed|shorts|live)/(?!videoseries)([\w-]{11})"
+    match = re.fullmatch(pattern, video_path, re.ASCII)
     if match is None:
         return None
     query = {"autoplay": 1, "playsinline": 1}
@@ -89,7 +91,7 @@ _PARSERS_BY_HOSTNAME: dict[str, Callable[[str, Parameters], Embed | None]] = {
     "youtube.com": _parse_youtube_url,
     "music.youtube.com": _parse_youtube_url,
     "youtube-nocookie.com": _parse_youtube_url,
-    "youtu.be": _parse_youtube_url,
+    "youtu.be": lambda path, parameters: _parse_youtube_url(f"/embed{path}", parameters),
     "vimeo.com": _parse_vimeo_url,
     "player.vimeo.com": _parse_vimeo_url,
     "open.spotify.com": _parse_spotify_url,

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -43,6 +44,9 @@ class PageContent(RequestSchema):
         if len({block.id for block in blocks}) < len(blocks):
             raise create_field_error("A block appears twice. Remove one of the two")
         return blocks
+
+    def get_visible_blocks(self, now: datetime) -> list[PageBlock]:
+        return [block for block in self.blocks if block.is_visible_at(now)]
 
     def get_media_paths_by_field(self) -> dict[str, str | None]:
         return {
