@@ -65,6 +65,8 @@ def convert_image(content: bytes, purpose: ImagePurpose) -> EncodedImage:
     if profile.format == "jpeg" and image.mode == "RGBA":
         background = Image.new("RGBA", image.size, "white")
         image = Image.alpha_composite(background, image).convert("RGB")
+    # The copy is detached from the source file, whose decoder can restore the metadata.
+    image = image.copy()
     image.info.clear()
     output = BytesIO()
     image.save(output, profile.format, quality=ENCODER_QUALITY)
