@@ -13,7 +13,8 @@ export type DrawerRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined 
 
 export type RootRoutes = {
   SignIn: undefined
-  SignInCode: { email: string }
+  /** `confirmationToken` links a Google or Apple identity once the code is entered. */
+  SignInCode: { email: string; confirmationToken?: string }
   GuestTools: undefined
   Main: NavigatorScreenParams<DrawerRoutes> | undefined
   LinkDetail: { linkId: string }

@@ -9,7 +9,11 @@ from dev import test_login
 from dev.console_mailer import ConsoleMailer
 from dev.environment import CONSOLE_SMTP_URL, apply_default_environment
 from dev.fake_network import create_fake_network_client
-from dev.fake_oidc import create_fake_oidc_providers, register_fake_oidc_routes
+from dev.fake_oidc import (
+    allow_dev_redirect_urls,
+    create_fake_oidc_providers,
+    register_fake_oidc_routes,
+)
 from waypost.app import create_app
 from waypost.config import load_settings
 from waypost.dependencies import create_dependencies
@@ -25,6 +29,9 @@ if os.environ.get("FAKE_NETWORK") == "1":
     dependencies = replace(dependencies, network_client=create_fake_network_client())
 if uses_fake_oidc:
     dependencies = replace(dependencies, oidc_providers=create_fake_oidc_providers(settings))
+else:
+    providers = allow_dev_redirect_urls(dependencies.oidc_providers)
+    dependencies = replace(dependencies, oidc_providers=providers)
 
 app = create_app(settings, dependencies)
 celery = app.extensions["celery"]

@@ -8,10 +8,17 @@ from flask import Flask
 
 from waypost.config import Settings
 
-TASK_MODULES = ["waypost.auth.tasks", "waypost.media.tasks"]
+TASK_MODULES = [
+    "waypost.auth.tasks",
+    "waypost.media.tasks",
+    "waypost.accounts.tasks",
+    "waypost.destination_checks.tasks",
+]
 SCHEDULE = {
     "waypost.auth.tasks.delete_expired_credentials": crontab(hour=3, minute=0),
     "waypost.media.tasks.delete_unused_media": crontab(hour=3, minute=30),
+    "waypost.accounts.tasks.purge_deleted_users": crontab(minute="*/15"),
+    "waypost.destination_checks.tasks.check_destinations": crontab(hour=4, minute=0),
 }
 
 

@@ -4,9 +4,13 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left"
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import Menu from "lucide-react-native/icons/menu"
 import X from "lucide-react-native/icons/x"
-import { type ReactElement, type ReactNode, use } from "react"
+import { type ReactElement, type ReactNode, type Ref, use } from "react"
 import { View } from "react-native"
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller"
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { useIsOnline } from "@/hooks/use-connectivity"
@@ -61,14 +65,23 @@ export function Screen({ title, leading, actions, children }: ScreenProps): Reac
   )
 }
 
-type ScreenScrollViewProps = { onRefresh?: () => Promise<unknown>; children: ReactNode }
+type ScreenScrollViewProps = {
+  ref?: Ref<KeyboardAwareScrollViewRef>
+  onRefresh?: () => Promise<unknown>
+  children: ReactNode
+}
 
 /** The scrolling body of a screen: 16 pt gutters and gaps, clear of the keyboard and home bar. */
-export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  ref,
+  onRefresh,
+  children,
+}: ScreenScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets()
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -14,5 +14,8 @@ _POSSIBLE_BOT = re2.compile("(?i)" + re.sub(r"\(\?![^)]*\)", "", "|".join(crawle
 
 
 def is_bot(user_agent: str) -> bool:
+    # Browsers stopped sending this token in 2013; fetchers that the list misses still send it.
+    if "compatible;" in user_agent:
+        return True
     remainder = _BROWSER_TOKENS.sub("", user_agent.strip())
     return _POSSIBLE_BOT.search(remainder) is not None and _detector.is_crawler(user_agent)

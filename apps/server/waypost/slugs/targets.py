@@ -1,5 +1,6 @@
 """The lifecycle that links and pages share: claim a slug, change, delete."""
 
+from datetime import timedelta
 from typing import Any, TypeVar
 from uuid import UUID, uuid4
 
@@ -79,7 +80,8 @@ def commit_target_update(target: Target) -> None:
     record = target.slug_record
     previous_slug, new_slug = record.slug, target.slug
     record.slug = new_slug
-    target.updated_at = get_current_time()
+    # Strictly increasing whatever the hosts' clocks say, because it keys the rendered-page cache.
+    target.updated_at = max(get_current_time(), target.updated_at + timedelta(microseconds=1))
     try:
         db.session.flush()
     except IntegrityError as error:
