@@ -1,5 +1,13 @@
-import type { Realtime } from "@/services/realtime"
+import type { Realtime, RealtimeListener } from "@/services/realtime"
 
-export function createFakeRealtime(): Realtime {
-  return {}
+/** A test sends events by calling the open connections in `listeners`. */
+export function createFakeRealtime(): Realtime & { listeners: Set<RealtimeListener> } {
+  const listeners = new Set<RealtimeListener>()
+  return {
+    listeners,
+    connect: (_url, _token, listener) => {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+  }
 }
