@@ -1,11 +1,18 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { useIsFocused } from "@react-navigation/native"
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query"
 
 import { getTimeZone } from "@/lib/format"
 import type { Schemas } from "@/services/api/types"
 
 import { queryKeys } from "./query-keys"
 import { PERSISTED_QUERY } from "./query-options"
-import { useApi } from "./use-services"
+import { useApi, useServices } from "./use-services"
 
 export type AnalyticsRange = 7 | 30 | 90
 
@@ -20,5 +27,28 @@ export function useAnalytics(
     ...PERSISTED_QUERY,
     queryKey: [...queryKeys.analytics, query],
     queryFn: ({ signal }) => api.get("/api/analytics", { query, signal }),
+    placeholderData: keepPreviousData,
+    // A covered screen skips the live refetches, and catches up when it is shown again.
+    subscribed: useIsFocused(),
+  })
+}
+
+/** Opens the share sheet with the range as a CSV file. */
+export function useAnalyticsExport(
+  target: { id: string; slug: string } | undefined,
+): UseMutationResult<void, Error, AnalyticsRange> {
+  const api = useApi()
+  const { sharing } = useServices()
+  return useMutation({
+    mutationFn: async (range) => {
+      const query = { target: target?.id, range, tz: getTimeZone() }
+      const csv = await api.get("/api/analytics/export", { query })
+      await sharing.shareFile({
+        name: `${target?.slug ?? "waypost"}-${range}-days.csv`,
+        mimeType: "text/csv",
+        // Decoding the response may drop the byte order mark, by which Excel recognises UTF-8.
+        contents: csv.replace(/^\uFEFF?/, "\uFEFF"),
+      })
+    },
   })
 }

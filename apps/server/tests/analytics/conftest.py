@@ -26,3 +26,9 @@ def store_visits(runtime, clock):
         return events
 
     return store_batch
+
+
+@pytest.fixture
+def page(owner):
+    button = {"type": "link_button", "data": {"label": "Tour", "url": "https://example.org/"}}
+    return owner.post("/api/pages", json={"title": "Band", "blocks": [button]}).json
