@@ -35,6 +35,10 @@ export function applyUtmParameters(url: string, parameters: Partial<UtmParameter
   return `${path}${pairs.length > 0 ? "?" : ""}${pairs.join("&")}${fragment}`
 }
 
+export function removeUtmParameters(url: string): string {
+  return applyUtmParameters(url, Object.fromEntries(UTM_FIELDS.map(({ name }) => [name, ""])))
+}
+
 function splitUrl(url: string): { path: string; pairs: string[]; fragment: string } {
   const [, path = "", query, fragment = ""] = /^([^?#]*)(?:\?([^#]*))?(.*)$/s.exec(url)!
   return { path, pairs: query ? query.split("&") : [], fragment }

@@ -2,7 +2,7 @@ import Eye from "lucide-react-native/icons/eye"
 import EyeOff from "lucide-react-native/icons/eye-off"
 import Lock from "lucide-react-native/icons/lock"
 import LockOpen from "lucide-react-native/icons/lock-open"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useImperativeHandle, useState } from "react"
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form"
 
 import { Button, IconButton } from "@/components/ui/button"
@@ -30,6 +30,8 @@ export function PasswordRow<Values extends FieldValues, Output>({
   const value: string | null = field.value
   const isSavedPasswordKept = hasSavedPassword && value === ""
   const isProtected = isSavedPasswordKept || Boolean(value)
+  // The form focuses the first invalid field when it is submitted.
+  useImperativeHandle(field.ref, () => ({ focus: () => setIsOpen(true) }))
 
   function closeSheet(): void {
     setIsOpen(false)

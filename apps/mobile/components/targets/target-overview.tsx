@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text"
 import { useCopyText } from "@/hooks/use-copy-text"
 import { useServices } from "@/hooks/use-services"
 import { formatUrl } from "@/lib/format"
+import { getScanUrl } from "@/lib/qr/scan-url"
 
 import { StatusBadge, type TargetStatus } from "./status-badge"
 
@@ -57,7 +58,7 @@ export function TargetOverview({
           </Text>
         </View>
         <View aria-hidden className="rounded-lg bg-white p-2.5">
-          <QrCodeImage value={`${shortUrl}?qr=1`} size={84} />
+          <QrCodeImage value={getScanUrl(shortUrl)} size={84} />
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">

@@ -1,3 +1,15 @@
 import type { IncomingShares } from "@/services/incoming-shares"
 
-export const browserIncomingShares: IncomingShares = {}
+/** Delivers the preview's `?shared=<text>` parameter, once. */
+export const browserIncomingShares: IncomingShares = {
+  subscribe(listener) {
+    const url = new URL(location.href)
+    const text = url.searchParams.get("shared")
+    if (text !== null) {
+      url.searchParams.delete("shared")
+      history.replaceState(null, "", url)
+      listener(text)
+    }
+    return () => {}
+  },
+}

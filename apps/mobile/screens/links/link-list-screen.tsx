@@ -1,48 +1,76 @@
 import { useNavigation } from "@react-navigation/native"
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down"
 import Link2 from "lucide-react-native/icons/link-2"
 import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
 import { type ReactElement, useState } from "react"
-import { View } from "react-native"
 
+import { DeleteLinkDialog } from "@/components/links/delete-link-dialog"
+import { LinkFilterBar } from "@/components/links/link-filter-bar"
 import { LinkSummary } from "@/components/links/link-summary"
-import { Button, FloatingCreateButton } from "@/components/ui/button"
-import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { Button, FloatingCreateButton, IconButton } from "@/components/ui/button"
+import type { Option } from "@/components/ui/chips"
 import { EmptyState } from "@/components/ui/empty-state"
+import { OptionSheet } from "@/components/ui/option-sheet"
 import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
-import { SearchField } from "@/components/ui/search-field"
 import { SwipeableRow } from "@/components/ui/swipeable-row"
 import { useIsOnline } from "@/hooks/use-connectivity"
-import { type Link, useDeleteLink, useLinks } from "@/hooks/use-links"
+import { type Link, type LinkFilters, useLinks } from "@/hooks/use-links"
 import { useToast } from "@/hooks/use-toast"
+
+const SORT_OPTIONS: Option<LinkFilters["sort"]>[] = [
+  { value: undefined, label: "Newest first" },
+  { value: "oldest", label: "Oldest first" },
+  { value: "clicks", label: "Most clicks" },
+  { value: "slug", label: "A to Z" },
+]
 
 export function LinkListScreen(): ReactElement {
   const navigation = useNavigation()
   const isOnline = useIsOnline()
-  const { showSuccess, showError } = useToast()
-  const [search, setSearch] = useState("")
+  const { showError } = useToast()
+  const [filters, setFilters] = useState<LinkFilters>({})
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false)
   const [linkToDelete, setLinkToDelete] = useState<Link | null>(null)
-  const links = useLinks(search)
-  const deleteLink = useDeleteLink()
+  const links = useLinks(filters)
+  const hasStatusOrTag = Boolean(filters.status || filters.tag)
   const hasNoLinks =
-    search === "" && !links.isPlaceholderData && links.data?.pages[0]?.items.length === 0
+    !filters.search &&
+    !hasStatusOrTag &&
+    !links.isPlaceholderData &&
+    links.data?.pages.every((page) => page.items.length === 0 && page.next_cursor === null)
+  const changeFilters = (changes: LinkFilters) =>
+    setFilters((previous) => ({ ...previous, ...changes }))
   const openEditor = () => navigation.navigate("LinkEditor")
 
   return (
-    <Screen title="Links" leading="menu">
-      {!hasNoLinks && (
-        <View className="px-4 pb-2">
-          <SearchField placeholder="Search links" onSearch={setSearch} />
-        </View>
-      )}
+    <Screen
+      title="Links"
+      leading="menu"
+      actions={
+        !hasNoLinks && (
+          <IconButton
+            label="Sort"
+            icon={ArrowUpDown}
+            color={filters.sort ? "accent" : "foreground"}
+            onPress={() => setIsSortSheetOpen(true)}
+          />
+        )
+      }
+    >
+      {!hasNoLinks && <LinkFilterBar filters={filters} onChange={changeFilters} />}
       <PagedList
+        // A new key returns the list to its top.
+        key={JSON.stringify(filters)}
         query={links}
         renderItem={(link) => (
           <SwipeableRow
             id={link.id}
             onPress={() => navigation.navigate("LinkDetail", { linkId: link.id })}
-            onDelete={() => setLinkToDelete(link)}
+            onDelete={() =>
+              isOnline ? setLinkToDelete(link) : showError("You’re offline. Reconnect to delete.")
+            }
           >
             <LinkSummary link={link} />
           </SwipeableRow>
@@ -64,25 +92,37 @@ export function LinkListScreen(): ReactElement {
               />
             </EmptyState>
           ) : (
-            <EmptyState icon={SearchX} title="No matching links" message="Try another word." />
+            <EmptyState
+              icon={SearchX}
+              title="No matching links"
+              message={
+                hasStatusOrTag
+                  ? "None of your links fits these filters."
+                  : "Search by short link, title or destination."
+              }
+            >
+              {hasStatusOrTag && (
+                <Button
+                  label="Clear filters"
+                  variant="secondary"
+                  onPress={() => changeFilters({ status: undefined, tag: undefined })}
+                />
+              )}
+            </EmptyState>
           )
         }
       />
       {!hasNoLinks && <FloatingCreateButton label="New link" onPress={openEditor} />}
+      <OptionSheet
+        title="Sort by"
+        isOpen={isSortSheetOpen}
+        onClose={() => setIsSortSheetOpen(false)}
+        options={SORT_OPTIONS}
+        value={filters.sort}
+        onChange={(sort) => changeFilters({ sort })}
+      />
       {linkToDelete && (
-        <ConfirmDialog
-          title={`Delete /${linkToDelete.slug}?`}
-          message="The short link stops working and its visits are deleted. This can’t be undone."
-          confirmLabel="Delete"
-          isPending={deleteLink.isPending}
-          onCancel={() => setLinkToDelete(null)}
-          onConfirm={() =>
-            deleteLink
-              .mutateAsync(linkToDelete.id)
-              .then(() => showSuccess("Link deleted"), showError)
-              .finally(() => setLinkToDelete(null))
-          }
-        />
+        <DeleteLinkDialog link={linkToDelete} onClose={() => setLinkToDelete(null)} />
       )}
     </Screen>
   )

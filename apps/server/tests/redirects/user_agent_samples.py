@@ -67,6 +67,8 @@ PHONE_BROWSERS = {
 
 BOTS = {
     "Bluesky": "Mozilla/5.0 (compatible; Bluesky Cardyb/1.1; +mailto:support@bsky.app)",
+    "Bluesky with a Chrome token": "Mozilla/5.0 AppleWebKit/537.36 (KHTML, like Gecko; compatible; "
+    "Bluesky Cardyb/1.1; +mailto:support@bsky.app) Chrome/W.X.Y.Z Safari/537.36",
     "curl": "curl/8.5.0",
     "Discord": "Mozilla/5.0 (compatible; Discordbot/2.0; +https://discordapp.com)",
     "Facebook": "facebookexternalhit/1.1 (+http://www.facebook.com/externalhit_uatext.php)",
