@@ -113,8 +113,20 @@ def test_redirects_shows_a_hop_that_is_not_opened(network, run_tool, location, e
         (gzip.compress("<title>Чай</title>".encode()), {"Content_Encoding": "gzip"}),
         ("<svg><title>Icon</title></svg><title>\n &#1063;ай </title>".encode(), {}),
         ("<title>Чай</title>".encode() + b"<div>" * 500_000, {}),
+        ("<title>Чай</title><meta".encode() + b"".join(b" a%d" % n for n in range(200_000)), {}),
+        (b"<script>'<title>'" + b" " * 900_000 + "</script><title>Чай</title>".encode(), {}),
     ],
-    ids=["utf-8", "header", "meta", "unknown", "gzip", "entities", "oversized"],
+    ids=[
+        "utf-8",
+        "header",
+        "meta",
+        "unknown",
+        "gzip",
+        "entities",
+        "nested",
+        "attributes",
+        "script",
+    ],
 )
 def test_meta_reads_the_title(network, run_tool, body, headers):
     serve_page(network, body, **headers)

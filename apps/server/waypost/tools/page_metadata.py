@@ -1,5 +1,6 @@
 """The title and meta tags of an HTML page."""
 
+import re
 from dataclasses import dataclass
 from email.message import Message
 
@@ -10,8 +11,21 @@ from waypost.tools.network_client import NetworkSession
 from waypost.tools.web_addresses import WebAddress
 
 MAX_TITLE_LENGTH = 200
-# HTML parsing is quadratic in the nesting depth, and cannot be interrupted by the call's timeout.
-MAX_PARSED_TAG_COUNT = 5000
+# HTML parsing is quadratic in nesting depth and attribute count, and the call's timeout cannot
+# interrupt it. So the parser gets only the metadata elements, which this pattern finds in linear
+# time, and only this many bytes of them.
+MAX_PARSED_BYTES = 48_000
+ELEMENT_PATTERN = re.compile(
+    rb"""
+      <!--.*?(?:-->|\Z)
+    | <(?P<skipped_name>script|style|svg)\b.*?(?:</(?P=skipped_name)|\Z)
+    | (?P<metadata>
+          <title\b.*?(?:</title>|\Z)
+        | <(?:html|meta|link(?=[^<>]{0,2100}canonical))\b(?:"[^"]*+"|[^>])*+>?
+      )
+    """,
+    re.IGNORECASE | re.DOTALL | re.VERBOSE,
+)
 
 
 @dataclass(frozen=True)
@@ -29,8 +43,9 @@ def parse_page_metadata(response: HttpResponse) -> PageMetadata | None:
     header["Content-Type"] = response.get_header("Content-Type") or "text/html"
     if header.get_content_type() not in ("text/html", "application/xhtml+xml"):
         return None
-    prefix = b"<".join(response.body.split(b"<", MAX_PARSED_TAG_COUNT)[:MAX_PARSED_TAG_COUNT])
-    document = LexborHTMLParser(_decode_body(prefix, header.get_content_charset()), encoding=True)
+    elements = (match["metadata"] or b"" for match in ELEMENT_PATTERN.finditer(response.body))
+    markup = b"".join(elements)[:MAX_PARSED_BYTES]
+    document = LexborHTMLParser(_decode_body(markup, header.get_content_charset()), encoding=True)
 
     tags: dict[str, str] = {}
     for element in document.css("meta[content]"):
@@ -38,7 +53,7 @@ def parse_page_metadata(response: HttpResponse) -> PageMetadata | None:
         content = _normalize_text(element.attributes["content"])
         if name and content:
             tags.setdefault(name.lower(), content)
-    title = document.css_first("title:not(svg title)")
+    title = document.css_first("title")
     root = document.css_first("html[lang]")
     canonical_link = document.css_first("link[rel=canonical][href]")
     return PageMetadata(
