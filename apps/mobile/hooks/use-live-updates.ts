@@ -15,7 +15,7 @@ import { useConfig } from "./use-config"
 import { useIsOnline } from "./use-connectivity"
 import type { Link } from "./use-links"
 import { useServices } from "./use-services"
-import { useSessionStore } from "./use-session"
+import { useCurrentUser, useSessionStore } from "./use-session"
 
 const REFETCH_PAUSE_MILLISECONDS = 1000
 const REPORT_KEYS = [queryKeys.analytics, queryKeys.home]
@@ -28,17 +28,19 @@ export function useLiveUpdates(): void {
   const { realtime } = useServices()
   const queryClient = useQueryClient()
   const url = useConfig()?.realtime_url
-  const token = useSessionStore((state) => state.session?.token)
+  const userId = useCurrentUser()?.id
   const isOnline = useIsOnline()
   const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
   )
 
   useEffect(() => {
-    if (!url || !token || !isOnline || !isInForeground) return undefined
+    if (!url || !userId || !isOnline || !isInForeground) return undefined
     const reports = createRefetchTask(queryClient, REPORT_KEYS)
     const targets = createRefetchTask(queryClient, TARGET_KEYS)
-    const disconnect = realtime.connect(url, token, {
+    // Read on each connection attempt, so that renewing the token keeps the socket open.
+    const getToken = () => useSessionStore.getState().session?.token
+    const disconnect = realtime.connect(url, getToken, {
       onVisitCounts: (counts) => {
         const { hasStatusChanged } = applyVisitCounts(queryClient, counts)
         if (hasStatusChanged) targets.request()
@@ -54,7 +56,7 @@ export function useLiveUpdates(): void {
       reports.cancel()
       targets.cancel()
     }
-  }, [realtime, queryClient, url, token, isOnline, isInForeground])
+  }, [realtime, queryClient, url, userId, isOnline, isInForeground])
 }
 
 function createRefetchTask(queryClient: QueryClient, keys: QueryKey[]): ThrottledTask {

@@ -11,12 +11,20 @@ export type RealtimeListener = {
 
 export type Realtime = {
   /** Stays connected until the returned function is called. */
-  connect: (url: string, token: string, listener: RealtimeListener) => () => void
+  connect: (
+    url: string,
+    getToken: () => string | undefined,
+    listener: RealtimeListener,
+  ) => () => void
 }
 
 export const realtime: Realtime = {
-  connect(url, token, { onVisitCounts, onRefetch }) {
-    const socket = io(url, { auth: { token }, transports: ["websocket"], forceNew: true })
+  connect(url, getToken, { onVisitCounts, onRefetch }) {
+    const socket = io(url, {
+      auth: (sendAuth) => sendAuth({ token: getToken() }),
+      transports: ["websocket"],
+      forceNew: true,
+    })
     socket.on("connect", onRefetch)
     socket.on("refetch", onRefetch)
     socket.on("visit_counts", onVisitCounts)

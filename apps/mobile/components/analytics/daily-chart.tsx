@@ -7,8 +7,10 @@ import { describeDailyCounts, getAxisMaximum, type VisitNoun } from "@/lib/analy
 import { formatCount } from "@/lib/format"
 import type { Schemas } from "@/services/api/types"
 
-// The chart reserves this much on both sides for axis labels, which are drawn inside it here.
-const HORIZONTAL_PADDING = 16
+// Cancels the chart's own padding, so that the line spans the content's width.
+const CHART_MARGINS = { marginLeft: -10, marginRight: -14 }
+// Leaves room for a label above the top grid line.
+const GRID_HEADROOM = 1.12
 
 type DailyChartProps = {
   dailyCounts: Schemas["DailyCount"][]
@@ -35,7 +37,14 @@ export function DailyChart({
   const border = useThemeColor("border")
   const mutedText = useThemeColor("muted-foreground")
   const maxCount = Math.max(1, ...dailyCounts.map((day) => day.visit_count))
-  const axisMaximum = hasGrid ? getAxisMaximum(maxCount) : maxCount
+  const axisMaximum = getAxisMaximum(maxCount)
+  const todayIndex = dailyCounts.length - 1
+  // Today is not over, so the solid line stops at yesterday and uncovers the dashed one.
+  const points = dailyCounts.map(({ date, visit_count }, index) => ({
+    date,
+    count: visit_count,
+    finalCount: index === todayIndex ? null : visit_count,
+  }))
   const gridLines = (hasGrid ? [axisMaximum, axisMaximum / 2] : []).map((y) => ({
     y,
     label: formatCount(y),
@@ -54,15 +63,19 @@ export function DailyChart({
       accessible
       role="img"
       aria-label={describeDailyCounts(dailyCounts, noun)}
-      style={{ height, marginHorizontal: -HORIZONTAL_PADDING }}
+      style={{ height, ...CHART_MARGINS }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View aria-hidden style={{ pointerEvents: onSelect ? "auto" : "none" }}>
         {width > 0 && (
           <LineChart
-            data={dailyCounts}
+            data={points}
             xKey="date"
-            series={[{ yKey: "visit_count", color: accent, strokeWidth: 2 }]}
+            series={[
+              { yKey: "count", color: accent, strokeWidth: 2, strokeDasharray: [2, 5], area: true },
+              { yKey: "finalCount", color: accent, strokeWidth: 2 },
+            ]}
+            legend={false}
             width={width}
             height={height}
             theme={{
@@ -70,11 +83,10 @@ export function DailyChart({
               plotBackground: "transparent",
               typography: { fontFamily: "Inter-Regular" },
             }}
-            area
             areaFill={{ fromOpacity: 0.24, toOpacity: 0 }}
             showDots={false}
             activeDot={{ radius: 5, fill: accent, stroke: background, strokeWidth: 2 }}
-            selectedIndex={selectedIndex ?? dailyCounts.length - 1}
+            selectedIndex={selectedIndex ?? todayIndex}
             crosshair={selectedIndex !== null && { color: mutedText }}
             interaction={
               onSelect && {
@@ -83,7 +95,7 @@ export function DailyChart({
                 onGestureEnd: () => onSelect(null),
               }
             }
-            yDomain={[0, axisMaximum]}
+            yDomain={[0, hasGrid ? axisMaximum * GRID_HEADROOM : maxCount]}
             referenceLines={gridLines}
             formatYLabel={() => ""}
             labelStrategy="hide"

@@ -14,7 +14,7 @@ export function FirstRun(): ReactElement {
       hasIllustration
       icon={Link2}
       title="Make your first link"
-      message="Paste a long address above to get a short one, then watch the clicks come in."
+      message="Paste a long address above, share the short one, and see who opens it."
     >
       <Button
         label="Create a link"

@@ -68,7 +68,7 @@ export function ShortenField(): ReactElement {
           {...URL_INPUT_PROPS}
           ref={ref}
           aria-label="Long link"
-          placeholder={isOnline ? "Paste a long link" : "Reconnect to shorten"}
+          placeholder={isOnline ? "Paste a long link" : "You’re offline"}
           returnKeyType="go"
           value={value}
           onChangeText={(text) => {

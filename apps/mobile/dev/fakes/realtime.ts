@@ -5,7 +5,7 @@ export function createFakeRealtime(): Realtime & { listeners: Set<RealtimeListen
   const listeners = new Set<RealtimeListener>()
   return {
     listeners,
-    connect: (_url, _token, listener) => {
+    connect: (_url, _getToken, listener) => {
       listeners.add(listener)
       return () => void listeners.delete(listener)
     },

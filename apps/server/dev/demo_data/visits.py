@@ -2,7 +2,7 @@
 
 import random
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from waypost.extensions import db
@@ -11,6 +11,7 @@ from waypost.runtime import get_current_time
 from waypost.visits.events import create_visit_event
 from waypost.visits.storage import insert_visits
 
+MEAN_AGE_DAYS = 30
 REFERRERS = {"instagram.com": 38, None: 32, "news.example.org": 12, "t.co": 8, "google.com": 10}
 LOCALES = {
     ("US", "en"): 34,
@@ -37,7 +38,7 @@ def seed_visits(
     destination_urls: Sequence[str | None] = (None,),
     block_id: str | None = None,
 ) -> None:
-    """Store `visit_count` visits, rising over the last 75 days."""
+    """Store `visit_count` visits, rising by about a quarter each week."""
     generator = random.Random(visit_count)
     now = get_current_time()
     clients, client_weights = zip(*CLIENTS, strict=True)
@@ -49,7 +50,14 @@ def seed_visits(
         visitor.country, visitor.language = locale
         visitor.referrer_host = referrer_host
         visitor.is_qr_scan = referrer_host is None and generator.random() < 0.4
-        at = now - timedelta(days=generator.triangular(0, 75, 0))
+        at = _choose_time(generator, now)
         url = generator.choice(destination_urls)
         events.append(create_visit_event(str(target_id), visitor, at, url, block_id))
     insert_visits(db.session.connection(), events)
+
+
+def _choose_time(generator: random.Random, now: datetime) -> datetime:
+    """Choose a day, then a time before the current time of day, so that today is not empty."""
+    day_age = int(generator.expovariate(1 / MEAN_AGE_DAYS))
+    time_since_midnight = now - now.replace(hour=0, minute=0, second=0, microsecond=0)
+    return now - timedelta(days=day_age) - generator.random() * time_since_midnight
