@@ -1,0 +1,67 @@
+import { InputError } from "../input-error"
+import { createTableResult, createTextResult, type Summary, type ToolResult } from "../result"
+import type { ToolContext } from "../tool"
+
+const SALT_BYTE_COUNT = 16
+/** "$2b$10$" and 22 characters of salt. */
+const SALT_LENGTH = 29
+const MIN_COST = 4
+const MAX_COST = 14
+const HASH_PATTERN = /^\$2[aby]\$(\d\d)\$[./A-Za-z\d]{53}$/
+
+const bcrypt = loadBcryptjs()
+
+export async function hashPassword(
+  { password, cost }: { password: string; cost: number },
+  context: ToolContext,
+): Promise<ToolResult> {
+  const saltDigits = bcrypt.encodeBase64(context.getRandomBytes(SALT_BYTE_COUNT), SALT_BYTE_COUNT)
+  const salt = `$2b$${String(cost).padStart(2, "0")}$${saltDigits}`
+  return createTextResult("code", await computeHash(password, salt, context))
+}
+
+export async function verifyPassword(
+  { password, hash }: { password: string; hash: string },
+  context: ToolContext,
+): Promise<ToolResult> {
+  const match = HASH_PATTERN.exec(hash)
+  if (!match)
+    throw new InputError("hash", "A bcrypt hash starts like $2b$10$ and has 60 characters")
+  const cost = Number(match[1])
+  if (cost < MIN_COST || cost > MAX_COST) {
+    throw new InputError(
+      "hash",
+      `Its cost is ${cost}. A phone can check ${MIN_COST} to ${MAX_COST}`,
+    )
+  }
+  const isMatch = (await computeHash(password, hash.slice(0, SALT_LENGTH), context)) === hash
+  const summary: Summary = isMatch
+    ? { tone: "success", title: "They match", detail: "The hash was made from this password." }
+    : { tone: "danger", title: "No match", detail: "The hash was made from another password." }
+  return createTableResult([{ kind: "table", summary, rows: [] }])
+}
+
+function computeHash(password: string, salt: string, context: ToolContext): Promise<string> {
+  return new Promise((resolve, reject) => {
+    bcrypt.hash(
+      password,
+      salt,
+      (error, hash) => (error ? reject(error) : resolve(hash!)),
+      context.reportProgress,
+    )
+  })
+}
+
+/**
+ * bcryptjs captures `setImmediate` when it is evaluated, and calls it between slices of work. React
+ * Native's is a microtask, which lets no frame or touch through, so bcryptjs is given a timer.
+ */
+function loadBcryptjs(): typeof import("bcryptjs") {
+  const originalSetImmediate = Reflect.get(globalThis, "setImmediate")
+  Reflect.set(globalThis, "setImmediate", (callback: () => void) => setTimeout(callback))
+  try {
+    return require("bcryptjs")
+  } finally {
+    Reflect.set(globalThis, "setImmediate", originalSetImmediate)
+  }
+}
