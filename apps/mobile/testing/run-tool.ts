@@ -26,5 +26,10 @@ export async function runLocalTool(
 }
 
 export function createInputImage(bytes: Uint8Array): InputImage {
-  return { uri: "file:///photo", name: "photo", byteCount: bytes.length, readBytes: async () => bytes }
+  return {
+    uri: "file:///photo",
+    name: "photo",
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+  }
 }

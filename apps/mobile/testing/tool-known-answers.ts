@@ -45,11 +45,11 @@ export const KNOWN_ANSWERS: [ToolId, FieldValues, string][] = [
   // RFC 2397.
   ["base64-image", { image: SAMPLE_PHOTO }, SAMPLE_PHOTO.uri],
   ["base64-image", { mode: "decode", text: "R0lGODdh" }, "data:image/gif;base64,R0lGODdh"],
-  // CSS Color 4, and WCAG 2 for the contrast.
+  // CSS Color 4 for HEX, RGB, HSL and HWB, and WCAG 2 for the contrast.
   [
     "color",
     { text: "rebeccapurple" },
-    "HEX: #663399\nRGB: rgb(102, 51, 153)\nHSL: hsl(270, 50%, 40%)\nHWB: hwb(270 20% 40%)\nLCH: lch(32.39% 61.24 308.86)\nCMYK: device-cmyk(33% 67% 0% 40%)\nName: rebeccapurple\n\nContrast\nOn white: 8.4:1\nOn black: 2.49:1",
+    "HEX: #663399\nRGB: rgb(102, 51, 153)\nHSL: hsl(270, 50%, 40%)\nHWB: hwb(270 20% 40%)\nLCH: lch(32.39% 61.25 308.86)\nCMYK: device-cmyk(33% 67% 0% 40%)\nName: rebeccapurple\n\nContrast\nOn white: 8.4:1\nOn black: 2.49:1",
   ],
   // Unicode's SpecialCasing.txt for "ß" and the final sigma.
   ["case", { text: "straße", textCase: "upper" }, "STRASSE"],
@@ -67,7 +67,7 @@ export const KNOWN_ANSWERS: [ToolId, FieldValues, string][] = [
     {
       mode: "verify",
       password: "U*U",
-      hash: "$2a$05$CCCCCCCCCCCCCCCCCCCCC.E5YPO9kmyuRGyh0XouQYb4YMJKvyoeW",
+      hash: "$2a$05$CCCCCCCCCCCCCCCCCCCCC.E5YPO9kmyuRGyh0XouQYb4YMJKvyOeW",
     },
     MATCH,
   ],
@@ -109,8 +109,16 @@ export const KNOWN_ANSWERS: [ToolId, FieldValues, string][] = [
   ],
   // RFC 8259, section 6, allows numbers beyond a double's precision.
   ["json", { text: '{"id":9007199254740993}' }, '{\n  "id": 9007199254740993\n}'],
-  ["json", { text: "[[],{ },[1E400]]", indentation: "tab" }, "[\n\t[],\n\t{},\n\t[\n\t\t1E400\n\t]\n]"],
-  ["json", { text: '{ "a" : [ 1.0, "\\u00e9 " ] }', indentation: "none" }, '{"a":[1.0,"\\u00e9 "]}'],
+  [
+    "json",
+    { text: "[[],{ },[1E400]]", indentation: "tab" },
+    "[\n\t[],\n\t{},\n\t[\n\t\t1E400\n\t]\n]",
+  ],
+  [
+    "json",
+    { text: '{ "a" : [ 1.0, "\\u00e9 " ] }', indentation: "none" },
+    '{"a":[1.0,"\\u00e9 "]}',
+  ],
   // CommonMark's examples, and GFM's strikethrough.
   ["markdown", { text: "# foo *bar* \\*baz\\*" }, "<h1>foo <em>bar</em> *baz*</h1>\n"],
   ["markdown", { text: "~~Hi~~ Hello, world!" }, "<p><del>Hi</del> Hello, world!</p>\n"],

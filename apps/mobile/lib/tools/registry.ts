@@ -32,14 +32,24 @@ export function getTool(toolId: string): Tool {
   return tool
 }
 
-/** Returns the tools that match every word of `query`, with matches in the name first. */
+/** Returns the tools in which each word of `query` starts a word, with matches in the name first. */
 export function searchTools(query: string): Tool[] {
-  const words = query.toLowerCase().split(/[\s-]+/)
-  const containsWords = (text: string) => words.every((word) => text.toLowerCase().includes(word))
+  const prefixes = splitWords(query)
+  function containsPrefixes(text: string): boolean {
+    const words = splitWords(text)
+    return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)))
+  }
   return [
     ...new Set([
-      ...TOOLS.filter(({ name }) => containsWords(name)),
-      ...TOOLS.filter((tool) => containsWords(`${tool.name} ${tool.synonyms} ${tool.description}`)),
+      ...TOOLS.filter(({ name }) => name.toLowerCase().startsWith(query.toLowerCase())),
+      ...TOOLS.filter(({ name }) => containsPrefixes(name)),
+      ...TOOLS.filter((tool) =>
+        containsPrefixes(`${tool.name} ${tool.synonyms} ${tool.description}`),
+      ),
     ]),
   ]
+}
+
+function splitWords(text: string): string[] {
+  return text.toLowerCase().split(/[\s,-]+/)
 }

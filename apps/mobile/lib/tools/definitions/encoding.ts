@@ -21,7 +21,7 @@ export const ENCODING_TOOLS = [
     name: "Base64",
     description: "Text to Base64 and back",
     category: "encoding",
-    synonyms: "b64 btoa atob encoder decoder",
+    synonyms: "64 b64 btoa atob encoder decoder",
     fields: { mode, text, isUrlSafe: defineSwitch("URL-safe alphabet", false, "encode") },
     examples: [
       { mode: "encode", text: "Hello, world 🙂" },

@@ -66,7 +66,7 @@ export const GENERATOR_TOOLS = [
     name: "Mailto link",
     description: "Open a ready-written email",
     category: "generators",
-    synonyms: "e-mail contact generator",
+    synonyms: "mail contact generator",
     fields: {
       to: defineText("To", "email", { hint: "Separate several addresses with commas" }),
       cc: defineText("Cc", "email", { isOptional: true }),

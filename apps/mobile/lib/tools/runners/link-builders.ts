@@ -1,9 +1,11 @@
+import { buildMailtoUrl } from "@/lib/qr/mailto"
 import { applyUtmParameters, type UtmParameters } from "@/lib/utm"
 
 import { InputError, rejectCharacters } from "../input-error"
 import { createTextResult, type ToolResult } from "../result"
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/
+const YOUTUBE_PATH_PATTERN = /^\/(?:(?:embed|live|shorts|v)\/)?([^/]+)\/?$/
 const CLOCK_TIME_PATTERN = /^(?:(\d{1,3}):(?=[0-5]?\d:))?(\d{1,4}):([0-5]\d)$/
 const UNIT_TIME_PATTERN = /^(?:(\d{1,3})h)?(?:(\d{1,4})m)?(?:(\d{1,6})s?)?$/i
 
@@ -27,21 +29,17 @@ export function buildWhatsAppLink(values: { phone: string; message: string }): T
   return createTextResult("link", `https://wa.me/${digits}${query}`)
 }
 
-/** Follows RFC 6068. */
 export function buildMailtoLink(
   values: Record<"to" | "cc" | "bcc" | "subject" | "body", string>,
 ): ToolResult {
-  const recipients = encodeAddresses("to", values.to)
-  const query = Object.entries({
-    cc: encodeAddresses("cc", values.cc),
-    bcc: encodeAddresses("bcc", values.bcc),
-    subject: encodeURIComponent(values.subject),
-    body: encodeURIComponent(values.body.replace(/\r\n?|\n/g, "\r\n")),
+  const url = buildMailtoUrl(joinAddresses("to", values.to), {
+    cc: joinAddresses("cc", values.cc),
+    bcc: joinAddresses("bcc", values.bcc),
+    subject: values.subject,
+    body: values.body,
   })
-    .filter(([, value]) => value !== "")
-    .map(([name, value]) => `${name}=${value}`)
-    .join("&")
-  return createTextResult("link", `mailto:${recipients}${query && `?${query}`}`)
+  // RFC 6068 separates addresses with a literal comma, and allows both characters in any field.
+  return createTextResult("link", url.replace(/%2C|%40/g, decodeURIComponent))
 }
 
 export function buildTimestampLink(values: { url: string; time: string }): ToolResult {
@@ -51,8 +49,8 @@ export function buildTimestampLink(values: { url: string; time: string }): ToolR
   const host = url.hostname.toLowerCase().replace(/^(www|m|music|player)\./, "")
 
   if (["youtu.be", "youtube.com", "youtube-nocookie.com"].includes(host)) {
-    const videoId = url.searchParams.get("v") ?? /\/([\w-]{11})\/?$/.exec(url.pathname)?.[1]
-    if (videoId && /^[\w-]{11}$/.test(videoId) && !url.pathname.startsWith("/c")) {
+    const videoId = url.searchParams.get("v") ?? YOUTUBE_PATH_PATTERN.exec(url.pathname)?.[1]
+    if (videoId && /^[\w-]{11}$/.test(videoId)) {
       return createTextResult("link", `https://youtu.be/${videoId}?t=${seconds}`)
     }
   }
@@ -68,11 +66,11 @@ export function buildTimestampLink(values: { url: string; time: string }): ToolR
   throw new InputError("url", "Enter the link of one video on YouTube, Vimeo or Twitch")
 }
 
-function encodeAddresses(fieldName: string, list: string): string {
+function joinAddresses(fieldName: string, list: string): string {
   const addresses = list.split(/[\s,;]+/).filter(Boolean)
   const invalidAddress = addresses.find((address) => !EMAIL_PATTERN.test(address))
   if (invalidAddress) throw new InputError(fieldName, `“${invalidAddress}” isn’t an email address`)
-  return addresses.map((address) => encodeURIComponent(address).replace("%40", "@")).join(",")
+  return addresses.join(",")
 }
 
 /** Returns the seconds in "1:02:03", "62:03", "1h2m3s" or "3723". */

@@ -12,7 +12,6 @@ const DEVICE_TYPES: Record<string, string> = {
 }
 
 export function parseUserAgent({ text }: { text: string }): ToolResult {
-  // Bowser throws for an empty string, so the text is not trimmed.
   const { browser, engine, os, platform } = Bowser.parse(text)
   const rows = createRows({
     Browser: joinParts(browser.name, browser.version),
