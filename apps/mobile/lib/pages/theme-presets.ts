@@ -134,7 +134,7 @@ export const THEME_PRESETS = [
     name: "Lagoon",
     theme: {
       bg: "#0b3c8c",
-      bg2: "#04636b",
+      bg2: "#02505c",
       gradient_angle: 170,
       text: "#ffffff",
       button: "#ffffff",

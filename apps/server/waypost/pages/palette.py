@@ -1,6 +1,7 @@
 """The colours that a page derives from its theme."""
 
 import colorsys
+from collections.abc import Iterable
 from typing import NamedTuple
 
 from waypost.pages.theme import PageTheme
@@ -9,24 +10,27 @@ MIN_TEXT_CONTRAST = 4.5
 # The opacity of the text colour in a card's background.
 SURFACE_OPACITY = 0.06
 MUTED_TEXT_FRACTION = 0.25
+MAX_POSTER_SATURATION = 0.62
 
 
 class Palette(NamedTuple):
     button_label: str
     muted_text: str
-    # The HSL hue in degrees and saturation in percent that tint a player's poster.
-    poster_hue: int
-    poster_saturation: int
+    # The gradient behind a player's white caption, from its darkest colour to its lightest.
+    poster_shade: str
+    poster_midtone: str
+    poster_highlight: str
 
 
 def derive_palette(theme: PageTheme) -> Palette:
-    colors = (theme.button, theme.bg2 or theme.bg, theme.bg)
-    hue, _, saturation = colorsys.rgb_to_hls(*_parse_channels(max(colors, key=_get_chroma)))
+    colors = (theme.button, theme.bg2 or theme.bg, theme.bg, theme.text)
+    accent = max(colors, key=_get_chroma)
     return Palette(
         button_label=_choose_button_label(theme),
         muted_text=_choose_muted_text(theme),
-        poster_hue=round(hue * 360),
-        poster_saturation=round(min(saturation, 0.55) * 100),
+        poster_shade=_create_tone(min(colors, key=_calculate_luminance), lightness=0.11),
+        poster_midtone=_create_tone(accent, lightness=0.42, hue_shift_degrees=-14),
+        poster_highlight=_create_tone(accent, lightness=0.7),
     )
 
 
@@ -58,8 +62,15 @@ def _choose_muted_text(theme: PageTheme) -> str:
 
 def _mix_colors(base: str, addition: str, fraction: float) -> str:
     channel_pairs = zip(_parse_channels(base), _parse_channels(addition), strict=True)
-    channels = (round(255 * (start + (end - start) * fraction)) for start, end in channel_pairs)
-    return f"#{bytes(channels).hex()}"
+    return _format_color(start + (end - start) * fraction for start, end in channel_pairs)
+
+
+def _create_tone(color: str, lightness: float, hue_shift_degrees: int = 0) -> str:
+    """Return `color` at another HSL `lightness`. A grey stays grey, and a tint becomes vivid."""
+    hue, _, saturation = colorsys.rgb_to_hls(*_parse_channels(color))
+    shifted_hue = (hue + hue_shift_degrees / 360) % 1
+    tone_saturation = min(2 * saturation, MAX_POSTER_SATURATION)
+    return _format_color(colorsys.hls_to_rgb(shifted_hue, lightness, tone_saturation))
 
 
 def _calculate_luminance(color: str) -> float:
@@ -77,3 +88,7 @@ def _get_chroma(color: str) -> float:
 
 def _parse_channels(color: str) -> list[float]:
     return [value / 255 for value in bytes.fromhex(color.removeprefix("#"))]
+
+
+def _format_color(channels: Iterable[float]) -> str:
+    return f"#{bytes(round(255 * channel) for channel in channels).hex()}"

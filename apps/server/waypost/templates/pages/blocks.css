@@ -16,6 +16,7 @@ main > :is(header, hr) + h2 {
 
 header + .text {
   margin-top: -18px;
+  text-wrap: balance;
 }
 
 h2 + .text {
@@ -100,65 +101,6 @@ figure :is(a, img, iframe, video) {
   border-radius: inherit;
 }
 
-.player {
-  aspect-ratio: 16 / 9;
-  background:
-    radial-gradient(90% 110% at 100% 110%, hsl(calc(var(--poster-hue) + 4) calc(var(--poster-saturation) * 1.4) 70%), transparent),
-    linear-gradient(160deg, hsl(calc(var(--poster-hue) - 30) calc(var(--poster-saturation) * 0.6) 13%) 15%, hsl(calc(var(--poster-hue) - 14) var(--poster-saturation) 40%));
-  color: #fff;
-}
-
-.player :is(iframe, video) {
-  position: absolute;
-  inset: 0;
-  height: 100%;
-}
-
-.player figcaption {
-  position: absolute;
-  inset: 16px 20px auto;
-  line-height: 1.35;
-  text-align: start;
-}
-
-.player figcaption > * {
-  display: block;
-  overflow: hidden;
-  font-weight: 600;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
-.player figcaption span {
-  font-size: 0.8125rem;
-  font-weight: 400;
-  opacity: 0.85;
-}
-
-.play {
-  position: absolute;
-  inset: 0;
-  width: 56px;
-  height: 56px;
-  margin: auto;
-  padding: 12px 11px 12px 13px;
-  border-radius: 50%;
-  background: #fff;
-  box-shadow: 0 6px 20px #0004;
-  color: #141416;
-}
-
-/* The height of both providers' compact players. */
-.player-spotify,
-.player-soundcloud {
-  height: 152px;
-  aspect-ratio: auto;
-}
-
-:is(.player-spotify, .player-soundcloud) .play {
-  margin: auto 18px 18px auto;
-}
-
 .contact {
   padding: 22px 20px 20px;
   text-align: start;
@@ -210,7 +152,7 @@ figure :is(a, img, iframe, video) {
   }
 }
 
-body main a:any-link:active {
+main a:any-link:active {
   transform: scale(0.98);
   opacity: 0.85;
 }

@@ -49,26 +49,40 @@ href="{{ url if is_preview else tap_url }}" rel="nofollow ugc"
 <style>{{ player_stylesheet }}</style><a href="{{ url }}" aria-label="Play {{ label }}"></a>
 {%- endmacro %}
 
-{% macro render_video_embed(block, data) -%}
-{% set embed = parse_embed(data.url) -%}
-{% set source_name = "Video" if embed.provider == "file" else get_brand_name(embed.provider) -%}
-{% set label = data.title or source_name -%}
-<figure class="panel player player-{{ embed.provider }}">
+{# The transparent poster replaces the browser's grey placeholder with the panel's gradient. #}
+{% macro render_video_file(url, title) -%}
+<figure class="panel player">
+  <figcaption><strong dir="auto">{{ title }}</strong></figcaption>
+  <video src="{{ url }}" poster="{{ url_for('static', filename='transparent.svg') }}"
+    aria-label="{{ title }}" preload="none" controls playsinline></video>
+</figure>
+{%- endmacro %}
+
+{% macro render_hosted_player(embed, title) -%}
+{% set provider_name = get_brand_name(embed.provider) -%}
+{% set is_audio = embed.provider in ("spotify", "soundcloud") -%}
+{% set label = title or ("Listen" if is_audio else "Watch") -%}
+<figure class="panel player{{ ' player-audio' if is_audio }}">
   <figcaption>
     <strong dir="auto">{{ label }}</strong>
-    {%- if data.title and embed.provider != "file" %}
-    <span>{{ source_name }}</span>
-    {%- endif %}
+    <span>{{ render_icon(embed.provider) }}{{ provider_name }}</span>
   </figcaption>
-  {%- if embed.provider == "file" %}
-  <video src="{{ embed.player_url }}" aria-label="{{ label }}" preload="none" controls playsinline></video>
-  {%- else %}
+  {%- if is_audio %}{% include "pages/waveform.svg" %}{% endif %}
   <span class="play">{{ render_icon("play") }}</span>
-  <iframe title="{{ label }}" srcdoc="{{ render_player_link(embed.player_url, label) | forceescape }}"
+  <iframe title="{{ label }} on {{ provider_name }}"
+    srcdoc="{{ render_player_link(embed.player_url, title or provider_name) | forceescape }}"
     allow="autoplay *; encrypted-media *; fullscreen *; picture-in-picture *"
     referrerpolicy="strict-origin-when-cross-origin"></iframe>
-  {%- endif %}
 </figure>
+{%- endmacro %}
+
+{% macro render_video_embed(block, data) -%}
+{% set embed = parse_embed(data.url) -%}
+{% if embed.provider == "file" -%}
+{{ render_video_file(embed.player_url, data.title or "Video") }}
+{%- else -%}
+{{ render_hosted_player(embed, data.title) }}
+{%- endif %}
 {%- endmacro %}
 
 {% macro render_contact(block, data) -%}

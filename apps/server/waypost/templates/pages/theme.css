@@ -22,8 +22,9 @@
   --button: {{ theme.button }};
   --button-tint: {{ theme.button }}29;
   --button-label: {{ palette.button_label }};
-  --poster-hue: {{ palette.poster_hue }};
-  --poster-saturation: {{ palette.poster_saturation }}%;
+  --poster-shade: {{ palette.poster_shade }};
+  --poster-midtone: {{ palette.poster_midtone }};
+  --poster-highlight: {{ palette.poster_highlight }};
   --title-font: Title, {{ font_set.title_fallback }};
   --title-scale: {{ font_set.title_scale }};
   --body-font: Body, {{ font_set.body_fallback }};
@@ -31,3 +32,4 @@
 
 {% include "pages/layout.css" %}
 {% include "pages/blocks.css" %}
+{% include "pages/embeds.css" %}
