@@ -26,11 +26,12 @@ def store_image(owner_id: UUID, content: bytes, purpose: ImagePurpose) -> MediaF
         height=image.height,
         created_at=get_current_time(),
     )
+    # The row comes first, so that the clean-up also finds the file of an interrupted upload.
+    db.session.add(media_file)
+    db.session.commit()
     directory = get_media_directory()
     directory.mkdir(parents=True, exist_ok=True)
     (directory / media_file.path).write_bytes(image.content)
-    db.session.add(media_file)
-    db.session.commit()
     return media_file
 
 

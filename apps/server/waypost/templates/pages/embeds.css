@@ -4,6 +4,8 @@
     radial-gradient(80% 100% at 100% 110%, var(--poster-highlight), transparent),
     linear-gradient(165deg, var(--poster-shade) 18%, var(--poster-midtone));
   color: #fff;
+  outline: 1px solid #ffffff1a;
+  outline-offset: -1px;
 }
 
 .player :is(iframe, video) {

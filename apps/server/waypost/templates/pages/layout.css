@@ -12,7 +12,7 @@ html {
 body {
   min-height: 100vh;
   padding: clamp(56px, 9vw, 88px) clamp(16px, 6vw, 24px) 72px;
-  background: linear-gradient(var(--gradient-angle), var(--bg), var(--bg2));
+  background: var(--gradient, var(--bg));
   color: var(--text);
   font: 1rem/1.5 var(--body-font);
   overflow-wrap: anywhere;

@@ -13,8 +13,9 @@
 
 :root {
   --bg: {{ theme.bg }};
-  --bg2: {{ theme.bg2 or theme.bg }};
-  --gradient-angle: {{ theme.gradient_angle }}deg;
+  {%- if theme.bg2 %}
+  --gradient: linear-gradient({{ theme.gradient_angle }}deg, {{ theme.bg }}, {{ theme.bg2 }});
+  {%- endif %}
   --text: {{ theme.text }};
   --muted-text: {{ palette.muted_text }};
   --surface: {{ theme.text }}{{ "%02x" % (surface_opacity * 255) | round | int }};
