@@ -126,14 +126,23 @@ def test_no_cell_is_a_server_error(post_csv, runtime, field, text):
     assert post_csv(f"Destination,{field}\nexample.org,{text}").status_code in (200, 422)
 
 
-@pytest.mark.parametrize("text", ["1234", "1,234", "1.234", "1\u202f234", "1’234", "1234.0"])
+@pytest.mark.parametrize(
+    "text", ["1234", "1,234", "1.234", "1\u202f234", "1’234", "1234.0", "1.234E+03"]
+)
 def test_count_is_read_in_any_number_format(text):
     assert parse_count(text) == 1234
 
 
 @pytest.mark.parametrize(
     "text",
-    ["2026/04/03", "03.04.2026", "3 Apr 2026", "April 3, 2026", "2026-04-03 00:00 +0000 UTC"],
+    [
+        "2026/04/03",
+        "03.04.2026",
+        "46115",
+        "3 Apr 2026",
+        "April 3, 2026",
+        "2026-04-03 00:00 +0000 UTC",
+    ],
 )
 def test_unambiguous_date_is_read(text):
     assert parse_date(text, None) == datetime(2026, 4, 3, tzinfo=UTC)
@@ -145,7 +154,7 @@ def test_other_dates_of_the_file_settle_the_order(other_date, expected_month):
     assert parse_date("03/04/2026", order).month == expected_month
 
 
-@pytest.mark.parametrize("text", ["03/04/2026", "46082", "3 April", "3 Apr 2026 09:00 CST", "soon"])
+@pytest.mark.parametrize("text", ["03/04/2026", "2026", "3 April", "3 Apr 2026 09:00 CST", "soon"])
 def test_date_is_never_guessed(text):
     with pytest.raises(ValueError, match="like 2026-03-31"):
         parse_date(text, None)

@@ -87,7 +87,7 @@ def test_lowercasing_of_a_slug_is_reported(import_csv):
     [
         (f"{HEADER}my_tea,example.org", "Slug “my_tea”: Use 3 to 40 letters, numbers or hyphens."),
         (f"{HEADER}admin,example.org", "Slug “admin”: That name is reserved."),
-        (f"{HEADER}tea,", "Destination URL: This is missing."),
+        (f"{HEADER}tea,", "This row has no destination URL."),
         (f"{HEADER}tea,javascript:alert(1)", "starts with http"),
         (f"{HEADER}tea,{PUBLIC_URL}/tea", "leads back to the link itself"),
         (f"{HEADER}tea,example.org/a,b", "This row has more cells than the header."),

@@ -7,7 +7,7 @@ import json
 import re
 from collections.abc import Iterable
 from contextlib import suppress
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Any, Literal
 
 from dateutil import parser as date_parser
@@ -16,9 +16,13 @@ DateOrder = Literal["day_first", "month_first"]
 
 SCHEMELESS_URL_PATTERN = re.compile(r"(?:[\w-]++\.)++[^\W\d_][\w-]++(?::\d+)?(?:[/?#]\S*)?")
 SHORT_DOMAIN_PATTERN = re.compile(r"^(?:https?://[^/]*|[^/.]+\.[^/]+(?=/))", re.IGNORECASE)
-TAG_SEPARATOR_PATTERN = re.compile(r"[,;|]")
+TAG_SEPARATOR_PATTERN = re.compile(r"[,;|\n]")
 COUNT_PATTERN = re.compile(r"(\d{1,15}|\d{1,3}(?:[,.'’\s]\d{3}){1,4})(?:[.,]00?)?")
 NUMERIC_DATE_PATTERN = re.compile(r"(\d\d?)([/.-])(\d\d?)\2\d\d")
+SCIENTIFIC_NUMBER_PATTERN = re.compile(r"\d(?:[.,]\d{1,14})?E\+?(?:0?\d|1[0-4])", re.IGNORECASE)
+NUMBER_PATTERN = re.compile(r"\d+(?:[.,]\d+)?")
+# A spreadsheet writes a date cell without a date format as the days since this moment.
+SERIAL_DATE_EPOCH = datetime(1899, 12, 30, tzinfo=UTC)
 MAX_DATE_LENGTH = 60
 FLAG_VALUES = {"true": True, "yes": True, "1": True, "false": False, "no": False, "0": False}
 
@@ -80,6 +84,8 @@ def format_flag(value: bool) -> str:
 
 def parse_count(text: str) -> int:
     """A count is whole, so a separator before three digits is a thousands separator."""
+    if SCIENTIFIC_NUMBER_PATTERN.fullmatch(text):
+        return round(float(text.replace(",", ".")))
     match = COUNT_PATTERN.fullmatch(text)
     if match is None:
         raise ValueError("Use a whole number")
@@ -108,9 +114,10 @@ def _parse_local_date(text: str, file_order: DateOrder | None) -> datetime:
     order = _get_evident_date_order(text) or file_order
     if match and order is None and int(match[1]) != int(match[3]):
         raise ValueError("The day and month could be either way round. Write it like 2026-03-31")
-    # dateutil would read a date out of a bare number, such as a spreadsheet's serial date.
-    if len(text) <= MAX_DATE_LENGTH and not re.fullmatch(r"\d+([.,]\d+)?", text):
+    if len(text) <= MAX_DATE_LENGTH:
         with suppress(ValueError, ArithmeticError):
+            if NUMBER_PATTERN.fullmatch(text):
+                return SERIAL_DATE_EPOCH + timedelta(days=float(text.replace(",", ".")))
             return date_parser.parse(
                 text,
                 # A missing year becomes year 1, which the caller rejects.

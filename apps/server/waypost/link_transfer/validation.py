@@ -53,6 +53,9 @@ class InvalidCellError(Exception):
 def validate_rows(rows: list[SheetRow]) -> Iterator[ImportItem]:
     parsers, now = _create_parsers(rows), get_current_time()
     for row in rows:
+        if "destination_url" not in row.values:
+            yield _create_invalid_item(row, "This row has no destination URL.")
+            continue
         if row.has_extra_cells:
             yield _create_invalid_item(row, "This row has more cells than the header.")
             continue
