@@ -1,5 +1,14 @@
-import type { DocumentPicker } from "@/services/document-picker"
+import type { DocumentPicker, PickedDocument } from "@/services/document-picker"
 
-export function createFakeDocumentPicker(): DocumentPicker {
-  return {}
+type FakeDocumentPicker = DocumentPicker & {
+  /** The file that the user picks. With null, the user closes the picker. */
+  nextDocument: PickedDocument | null
+}
+
+export function createFakeDocumentPicker(): FakeDocumentPicker {
+  const picker: FakeDocumentPicker = {
+    nextDocument: null,
+    pickCsvFile: async () => picker.nextDocument,
+  }
+  return picker
 }
