@@ -21,7 +21,7 @@ test("acceptance 2: a new link redirects and its visit is counted", async ({
   await openApp(page, account)
   await openTab(page, "Links")
   await pressButton(page, "Create")
-  await page.getByLabel("Destination").fill("https://example.org")
+  await page.getByLabel("Destination", { exact: true }).fill("https://example.org")
   await page.getByLabel("Short link").fill(slug)
   await pressButton(page, "Create link")
   await expect(page.getByRole("heading", { name: slug }).last()).toBeVisible()
@@ -39,7 +39,7 @@ test("acceptance 3: a slug in another case shows 'Slug taken'", async ({ page, a
   await openApp(page, account)
   await openTab(page, "Links")
   await pressButton(page, "New link")
-  await page.getByLabel("Destination").fill("https://example.com")
+  await page.getByLabel("Destination", { exact: true }).fill("https://example.com")
   await page.getByLabel("Short link").fill(slug.replace("s", "S"))
   await pressButton(page, "Create link")
 

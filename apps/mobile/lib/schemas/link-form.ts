@@ -36,13 +36,19 @@ const clickLimitSchema = countTextSchema.pipe(
   z.number().min(1, "Enter a limit of 1 or more").max(MAX_CLICK_LIMIT, "Enter a smaller limit"),
 )
 
+// A schema of its own, because an error in any field of an object skips the object's refinement.
+const periodSchema = z
+  .object({ start_at: z.string().nullable(), end_at: z.string().nullable() })
+  .refine(
+    ({ start_at, end_at }) => !start_at || !end_at || Date.parse(start_at) < Date.parse(end_at),
+    { path: ["end_at"], error: "Choose an end that is after the start" },
+  )
+
 export const linkFormSchema = z
   .object({
     destination_url: webUrlSchema,
     slug: allowBlank(slugSchema),
     title: allowBlank(createTextSchema(200)),
-    start_at: z.string().nullable(),
-    end_at: z.string().nullable(),
     click_limit: allowBlank(clickLimitSchema),
     fallback_url: allowBlank(webUrlSchema),
     rules: z.array(ruleSchema).max(MAX_RULE_COUNT),
@@ -58,11 +64,7 @@ export const linkFormSchema = z
     sensitive: z.boolean(),
     forward_query: z.boolean(),
   })
-  .refine(
-    ({ start_at, end_at }) => !start_at || !end_at || Date.parse(start_at) < Date.parse(end_at),
-    // Without `when`, an error in any other field would hide this one.
-    { path: ["end_at"], error: "Choose an end that is after the start", when: () => true },
-  )
+  .and(periodSchema)
 
 export type LinkFormValues = z.input<typeof linkFormSchema>
 export type LinkFormOutput = z.output<typeof linkFormSchema>

@@ -7,7 +7,7 @@ async function openLinkList(fields: Partial<Schemas["LinkCreate"]> = {}) {
   const context = await createTestContext()
   const body = { destination_url: "https://example.org/sale", slug: "spring", ...fields }
   await context.api.post("/api/links", {
-    body: { destination_url: "https://a.example", slug: "menu" },
+    body: { destination_url: "https://a.example", slug: "lunch" },
   })
   const link = await context.api.post("/api/links", { body })
   renderApp(context)
@@ -24,7 +24,7 @@ async function openLinkDetail(fields: Partial<Schemas["LinkCreate"]> = {}) {
 
 async function waitForOnlyRow(slug: string) {
   await waitFor(() =>
-    expect(screen.getAllByRole("button", { name: /spring|menu/ })).toHaveLength(1),
+    expect(screen.getAllByRole("button", { name: /spring|lunch/ })).toHaveLength(1),
   )
   expect(screen.getByRole("button", { name: new RegExp(slug) })).toBeOnTheScreen()
 }
@@ -38,8 +38,8 @@ describe("list", () => {
 
   test("a status chip narrows the list", async () => {
     await openLinkList({ enabled: false })
-    await pressButton(/^Active$/)
-    await waitForOnlyRow("menu")
+    fireEvent.press(screen.getAllByRole("button", { name: "Active" })[0]!)
+    await waitForOnlyRow("lunch")
   })
 
   test("a tag narrows the list", async () => {
@@ -54,7 +54,7 @@ describe("list", () => {
     fireEvent(await screen.findByRole("button", { name: /spring/ }), "longPress")
     await waitFor(() => expect(screen.getByRole("button", { name: "Delete" })).toBeEnabled())
     await pressButton("Delete")
-    await waitForOnlyRow("menu")
+    await waitForOnlyRow("lunch")
   })
 })
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from dev.demo_data.visits import seed_visits
 from waypost.links.editing import create_link
+from waypost.links.models import BROKEN_DESTINATION_FAILURE_COUNT
 from waypost.links.schemas import LinkCreate
 from waypost.runtime import get_current_time
 
@@ -11,8 +12,11 @@ from waypost.runtime import get_current_time
 def seed_links(owner_id: UUID) -> None:
     for visit_count, fields in reversed(_get_link_definitions()):
         link = create_link(owner_id, LinkCreate.model_validate(fields))
-        urls = [entry["url"] for entry in link.rotation] or [link.destination_url]
-        seed_visits(link.id, visit_count, urls)
+        if link.slug == "news":
+            link.imported_click_count = 1250
+            link.destination_failure_count = BROKEN_DESTINATION_FAILURE_COUNT
+        default_urls = [entry["url"] for entry in link.rotation] or [link.destination_url]
+        seed_visits(link.id, visit_count, default_urls + [rule.url for rule in link.rules])
 
 
 def _get_link_definitions() -> list[tuple[int, dict[str, Any]]]:
@@ -55,12 +59,14 @@ def _get_link_definitions() -> list[tuple[int, dict[str, Any]]]:
         "slug": "early-bird",
         "destination_url": "https://events.example.org/early",
         "click_limit": 500,
+        "fallback_url": "https://events.example.org/tickets",
         "tags": ["sale"],
     }
     press = {
         "slug": "press",
         "destination_url": "https://docs.example.com/press-kit",
         "enabled": False,
+        "password": "press-kit",
     }
     news = {"slug": "news", "destination_url": "https://news.example.org/january"}
     return [

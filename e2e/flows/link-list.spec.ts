@@ -1,0 +1,52 @@
+import { expect, openApp, openTab, pressButton, test } from "../support/fixtures"
+import { getApiUrl } from "../support/server"
+
+test("scrolling loads the links past the first page", async ({ page, account }) => {
+  for (let index = 0; index < 35; index++) {
+    const destination_url = `https://example.org/item-${index}-of-35`
+    await account.api.post("/api/links", { body: { destination_url } })
+  }
+  await openApp(page, account)
+  await openTab(page, "Links")
+  await page.getByText("item-34-of-35").last().hover()
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600)
+    await expect(page.getByText("item-0-of-35").last()).toBeInViewport({ timeout: 300 })
+  }).toPass()
+})
+
+test("a swipe and a confirmation delete a link", async ({ page, account }) => {
+  await account.api.post("/api/links", { body: { destination_url: "https://example.org/sale" } })
+  await openApp(page, account)
+  await openTab(page, "Links")
+  const row = (await page.getByText("example.org/sale").last().boundingBox())!
+  await page.mouse.move(300, row.y)
+  await page.mouse.down()
+  await page.mouse.move(150, row.y, { steps: 10 })
+  await page.mouse.up()
+  await page.getByTestId("swipe-delete").click()
+  await pressButton(page, "Delete")
+
+  await expect(page.getByText("No links yet")).toBeVisible()
+})
+
+test("a cold start without the server shows the stored list, marked offline", async ({
+  page,
+  account,
+}) => {
+  await account.api.post("/api/links", { body: { destination_url: "https://example.org/sale" } })
+  await openApp(page, account)
+  await openTab(page, "Links")
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem("user:query-cache")))
+    .toContain("example.org/sale")
+
+  await page.route(`${getApiUrl()}/**`, (route) => route.abort())
+  await page.reload()
+  await openTab(page, "Links")
+  await pressButton(page, /example\.org\/sale/)
+
+  await expect(page.getByText("Where visitors go")).toBeVisible()
+  await expect(page.getByText(/^Offline\./).last()).toBeVisible()
+})
