@@ -15,6 +15,8 @@ export type QrArtwork = QrDesign & { text: string }
 
 export const QUIET_ZONE_MODULE_COUNT = 4
 export const DEFAULT_GRADIENT_ANGLE = 45
+/** What a code holds where it only shows a design. */
+export const SAMPLE_TEXT = "Your code appears here"
 // The capacity of the largest code (version 40) in byte mode.
 const MAX_BYTE_COUNTS = { L: 2953, M: 2331, Q: 1663, H: 1273 }
 // Fractions of the code's width: the logo, and the area that is cleared behind it.

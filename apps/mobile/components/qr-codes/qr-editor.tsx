@@ -1,0 +1,110 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useNavigation } from "@react-navigation/native"
+import Printer from "lucide-react-native/icons/printer"
+import { type ReactElement, useState } from "react"
+import { FormProvider, useForm } from "react-hook-form"
+import { Keyboard } from "react-native"
+
+import { IconButton } from "@/components/ui/button"
+import { DiscardGuard } from "@/components/ui/discard-guard"
+import { Screen, ScreenScrollView } from "@/components/ui/screen"
+import { SegmentedControl } from "@/components/ui/segmented-control"
+import { useUpdateLink } from "@/hooks/use-links"
+import { useSaveQrCode } from "@/hooks/use-qr-codes"
+import { useSubmitErrorHandler } from "@/hooks/use-submit-error-handler"
+import { useToast } from "@/hooks/use-toast"
+import { type QrFormValues, qrFormSchema, type QrSubmission } from "@/lib/qr/form"
+import type { QrCode } from "@/lib/qr/qr-code"
+
+import { ColorPanel } from "./color-panel"
+import { ContentPanel } from "./content-panel"
+import { EditorFooter } from "./editor-footer"
+import { FramePanel } from "./frame-panel"
+import { LinkWarning } from "./link-warning"
+import { LogoPanel } from "./logo-panel"
+import { useOffscreenRenderer } from "./offscreen-renderer"
+import { PrintSheet } from "./print-sheet"
+import { QrPreview } from "./qr-preview"
+
+const PANELS = { Content: ContentPanel, Colours: ColorPanel, Logo: LogoPanel, Frame: FramePanel }
+type PanelName = keyof typeof PANELS
+const PANEL_OPTIONS = Object.keys(PANELS).map((label) => ({ label, value: label as PanelName }))
+
+type QrEditorProps = {
+  /** When they change, the fields that the user has not edited follow. */
+  values: QrFormValues
+  /** Absent for a new code. */
+  qrCode?: QrCode
+}
+
+export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
+  const navigation = useNavigation()
+  const { showSuccess } = useToast()
+  const saveQrCode = useSaveQrCode(qrCode?.id)
+  const updateLink = useUpdateLink()
+  const { renderPng, offscreenViews } = useOffscreenRenderer()
+  const [panelName, setPanelName] = useState<PanelName>("Content")
+  const [submissionToPrint, setSubmissionToPrint] = useState<QrSubmission | null>(null)
+  const form = useForm({
+    resolver: zodResolver(qrFormSchema),
+    defaultValues: values,
+    values,
+    resetOptions: { keepDirtyValues: true },
+  })
+  const showSubmitError = useSubmitErrorHandler(form)
+  const Panel = PANELS[panelName]
+
+  // Every field that can be invalid is on the Content panel, which is mounted before it is focused.
+  const showInvalidFields = () => setPanelName("Content")
+
+  function submitForm(onValid: (submission: QrSubmission) => unknown): Promise<void> {
+    Keyboard.dismiss()
+    return form.handleSubmit(onValid, showInvalidFields)()
+  }
+
+  async function saveSubmission({ body, linkUpdate }: QrSubmission): Promise<void> {
+    try {
+      if (linkUpdate) await updateLink.mutateAsync(linkUpdate)
+      await saveQrCode.mutateAsync(body)
+      showSuccess("QR code saved")
+      navigation.goBack()
+    } catch (error) {
+      showInvalidFields()
+      showSubmitError(error)
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={qrCode?.name ?? "New QR code"}
+        leading="close"
+        actions={
+          <IconButton
+            label="Print sheet"
+            icon={Printer}
+            onPress={() => submitForm(setSubmissionToPrint)}
+          />
+        }
+      >
+        <ScreenScrollView>
+          {qrCode && <LinkWarning qrCode={qrCode} />}
+          <QrPreview />
+          <SegmentedControl options={PANEL_OPTIONS} value={panelName} onChange={setPanelName} />
+          <Panel />
+        </ScreenScrollView>
+        <EditorFooter renderPng={renderPng} submitForm={submitForm} onSave={saveSubmission} />
+        {submissionToPrint && (
+          <PrintSheet
+            name={submissionToPrint.body.name}
+            artwork={submissionToPrint.artwork}
+            renderPng={renderPng}
+            onClose={() => setSubmissionToPrint(null)}
+          />
+        )}
+        {offscreenViews}
+        <DiscardGuard control={form.control} />
+      </Screen>
+    </FormProvider>
+  )
+}

@@ -1,3 +1,0 @@
-import type { Camera } from "@/services/camera"
-
-export const browserCamera: Camera = {}
