@@ -2,7 +2,6 @@ import type { LucideIcon } from "lucide-react-native"
 import Download from "lucide-react-native/icons/download"
 import Share from "lucide-react-native/icons/share"
 import type { ReactElement } from "react"
-import { useFormState } from "react-hook-form"
 import { ActivityIndicator, View } from "react-native"
 
 import { PermissionDenied } from "@/components/media/permission-denied"
@@ -12,7 +11,6 @@ import { Sheet } from "@/components/ui/sheet"
 import { useIsOnline } from "@/hooks/use-connectivity"
 import { useIsUploadingImage } from "@/hooks/use-media"
 import { useQrExport } from "@/hooks/use-qr-export"
-import { useQrForm } from "@/hooks/use-qr-form"
 import type { RenderPng } from "@/hooks/use-scan-check"
 import type { QrSubmission } from "@/lib/qr/form"
 
@@ -20,11 +18,16 @@ type EditorFooterProps = {
   renderPng: RenderPng
   /** Validates the form, and calls `onValid` or shows the errors. */
   submitForm: (onValid: (submission: QrSubmission) => unknown) => void
+  isSaving: boolean
   onSave: (submission: QrSubmission) => Promise<void>
 }
 
-export function EditorFooter({ renderPng, submitForm, onSave }: EditorFooterProps): ReactElement {
-  const { isSubmitting } = useFormState({ control: useQrForm().control })
+export function EditorFooter({
+  renderPng,
+  submitForm,
+  isSaving,
+  onSave,
+}: EditorFooterProps): ReactElement {
   const isOnline = useIsOnline()
   const isUploadingLogo = useIsUploadingImage()
   const { exportCode, pendingTarget, isPhotoAccessDenied, clearDenial } = useQrExport(renderPng)
@@ -63,7 +66,7 @@ export function EditorFooter({ renderPng, submitForm, onSave }: EditorFooterProp
           label="Save"
           className="flex-1"
           disabled={!isOnline || isUploadingLogo}
-          isLoading={isSubmitting}
+          isLoading={isSaving}
           onPress={() => submitForm(onSave)}
         />
       </ScreenFooter>

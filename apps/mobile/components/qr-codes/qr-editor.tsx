@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
 import Printer from "lucide-react-native/icons/printer"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { FormProvider, useForm } from "react-hook-form"
 import { Keyboard } from "react-native"
 
@@ -54,12 +54,19 @@ export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
   const showSubmitError = useSubmitErrorHandler(form)
   const Panel = PANELS[panelName]
 
-  // Every field that can be invalid is on the Content panel, which is mounted before it is focused.
+  // Closes once the discard guard is unmounted. A save changes `values`, which resets the form, so
+  // the guard cannot rely on `isSubmitting` here.
+  const isSaved = saveQrCode.isSuccess
+  useEffect(() => {
+    if (isSaved) navigation.goBack()
+  }, [isSaved, navigation])
+
+  // Every field that can be invalid is on the Content panel.
   const showInvalidFields = () => setPanelName("Content")
 
-  function submitForm(onValid: (submission: QrSubmission) => unknown): Promise<void> {
+  function submitForm(onValid: (submission: QrSubmission) => unknown): void {
     Keyboard.dismiss()
-    return form.handleSubmit(onValid, showInvalidFields)()
+    void form.handleSubmit(onValid, showInvalidFields)()
   }
 
   async function saveSubmission({ body, linkUpdate }: QrSubmission): Promise<void> {
@@ -67,7 +74,6 @@ export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
       if (linkUpdate) await updateLink.mutateAsync(linkUpdate)
       await saveQrCode.mutateAsync(body)
       showSuccess("QR code saved")
-      navigation.goBack()
     } catch (error) {
       showInvalidFields()
       showSubmitError(error)
@@ -93,7 +99,12 @@ export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
           <SegmentedControl options={PANEL_OPTIONS} value={panelName} onChange={setPanelName} />
           <Panel />
         </ScreenScrollView>
-        <EditorFooter renderPng={renderPng} submitForm={submitForm} onSave={saveSubmission} />
+        <EditorFooter
+          renderPng={renderPng}
+          submitForm={submitForm}
+          isSaving={updateLink.isPending || saveQrCode.isPending}
+          onSave={saveSubmission}
+        />
         {submissionToPrint && (
           <PrintSheet
             name={submissionToPrint.body.name}
@@ -103,7 +114,7 @@ export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
           />
         )}
         {offscreenViews}
-        <DiscardGuard control={form.control} />
+        {!isSaved && <DiscardGuard control={form.control} />}
       </Screen>
     </FormProvider>
   )
