@@ -144,6 +144,24 @@ def test_the_page_is_compressed_for_a_client_that_accepts_gzip(owner, visitor):
     assert gzip.decompress(response.data) == visitor.get("/band").data
 
 
+@pytest.mark.parametrize(
+    "url",
+    [
+        "https://youtu.be/abcDEF_-123",
+        "https://vimeo.com/1",
+        "https://open.spotify.com/track/4aawyAB9vmqN3uQ7FjRGTy",
+        "https://soundcloud.com/duo/low-tide",
+        "https://example.org/live.mp4",
+    ],
+)
+def test_no_player_loads_before_a_tap(owner, visitor, url):
+    create_page(owner, blocks=[build_block("video_embed", url=url)])
+
+    player = parse_html(visitor.get("/band")).css_first(".player")
+
+    assert player.css_first("iframe[srcdoc]:not([src]), video[preload=none]")
+
+
 def test_every_social_network_has_an_icon(owner, visitor):
     profiles = [
         {"network": network, "url": "a@example.org" if network == "email" else "https://a.example"}

@@ -65,6 +65,17 @@ def test_a_tap_is_not_a_view(owner, visitor, consume_visits):
     assert owner.get(f"/api/pages/{page['id']}").json["view_count"] == 1
 
 
+def test_a_deleted_blocks_taps_are_not_listed(owner, visitor, consume_visits):
+    page = create_page(owner, blocks=[build_button(), SOCIAL_ICONS])
+    for link in parse_html(visitor.get("/band")).css("main a"):
+        visitor.get(link.attributes["href"])
+
+    owner.patch(f"/api/pages/{page['id']}", json={"blocks": page["blocks"][:1]})
+    consume_visits()
+
+    assert get_tap_counts(owner, page) == {"https://example.org/listen": 1}
+
+
 def test_a_bots_tap_is_not_counted(owner, visitor, consume_visits):
     page = create_page(owner, blocks=[build_button()])
 

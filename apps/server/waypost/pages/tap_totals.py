@@ -7,10 +7,11 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypost.extensions import Model, db
+from waypost.pages.models import Block
 
 
 class TapTotal(Model):
-    # No foreign key to the block: its count returns with it when a deletion is undone.
+    # No foreign key to the block: a tap can be stored after its block is deleted.
     __tablename__ = "tap_totals"
 
     target_id: Mapped[UUID] = mapped_column(
@@ -37,5 +38,11 @@ def build_tap_total_statement(visits: CTE) -> Insert:
 
 
 def get_tap_totals(page_id: UUID) -> list[TapTotal]:
-    statement = select(TapTotal).where(TapTotal.target_id == page_id)
-    return list(db.session.scalars(statement.order_by(TapTotal.tap_count.desc())))
+    """Return the totals of the blocks that the page has now."""
+    statement = (
+        select(TapTotal)
+        .join(Block, (Block.page_id == TapTotal.target_id) & (Block.id == TapTotal.block_id))
+        .where(TapTotal.target_id == page_id)
+        .order_by(TapTotal.tap_count.desc())
+    )
+    return list(db.session.scalars(statement))
