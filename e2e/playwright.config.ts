@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: "contract", testDir: "contract" },
     { name: "flows", testDir: "flows" },
+    { name: "benchmarks", testDir: "benchmarks", timeout: 300_000 },
     {
       name: "screenshots",
       testDir: "screenshots",

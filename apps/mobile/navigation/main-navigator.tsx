@@ -3,11 +3,6 @@ import { createDrawerNavigator } from "@react-navigation/drawer"
 import type { ReactElement } from "react"
 
 import { useIncomingShare } from "@/hooks/use-incoming-share"
-import { HomeScreen } from "@/screens/home/home-screen"
-import { LinkListScreen } from "@/screens/links/link-list-screen"
-import { PageListScreen } from "@/screens/pages/page-list-screen"
-import { QrListScreen } from "@/screens/qr-codes/qr-list-screen"
-import { ToolHubScreen } from "@/screens/tools/tool-hub-screen"
 
 import { DrawerMenu } from "./drawer-menu"
 import type { DrawerRoutes, TabRoutes } from "./routes"
@@ -34,11 +29,26 @@ function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Links" component={LinkListScreen} />
-      <Tabs.Screen name="Pages" component={PageListScreen} />
-      <Tabs.Screen name="QrCodes" component={QrListScreen} />
-      <Tabs.Screen name="Tools" component={ToolHubScreen} />
+      <Tabs.Screen
+        name="Home"
+        getComponent={() => require("@/screens/home/home-screen").HomeScreen}
+      />
+      <Tabs.Screen
+        name="Links"
+        getComponent={() => require("@/screens/links/link-list-screen").LinkListScreen}
+      />
+      <Tabs.Screen
+        name="Pages"
+        getComponent={() => require("@/screens/pages/page-list-screen").PageListScreen}
+      />
+      <Tabs.Screen
+        name="QrCodes"
+        getComponent={() => require("@/screens/qr-codes/qr-list-screen").QrListScreen}
+      />
+      <Tabs.Screen
+        name="Tools"
+        getComponent={() => require("@/screens/tools/tool-hub-screen").ToolHubScreen}
+      />
     </Tabs.Navigator>
   )
 }

@@ -7,19 +7,6 @@ import { useUniwind } from "uniwind"
 
 import { useIsSignedIn } from "@/hooks/use-session"
 import { useThemeColor } from "@/hooks/use-theme-color"
-import { SettingsScreen } from "@/screens/account/settings-screen"
-import { AnalyticsScreen } from "@/screens/analytics/analytics-screen"
-import { ImportExportScreen } from "@/screens/link-transfer/import-export-screen"
-import { LinkDetailScreen } from "@/screens/links/link-detail-screen"
-import { LinkEditorScreen } from "@/screens/links/link-editor-screen"
-import { PageDetailScreen } from "@/screens/pages/page-detail-screen"
-import { PageEditorScreen } from "@/screens/pages/page-editor-screen"
-import { QrEditorScreen } from "@/screens/qr-codes/qr-editor-screen"
-import { QrReaderScreen } from "@/screens/qr-codes/qr-reader-screen"
-import { SignInCodeScreen } from "@/screens/sign-in/sign-in-code-screen"
-import { SignInScreen } from "@/screens/sign-in/sign-in-screen"
-import { ToolHubScreen } from "@/screens/tools/tool-hub-screen"
-import { ToolScreen } from "@/screens/tools/tool-screen"
 
 import { MainNavigator } from "./main-navigator"
 import type { RootRoutes } from "./routes"
@@ -27,6 +14,7 @@ import type { RootRoutes } from "./routes"
 const Stack = createNativeStackNavigator<RootRoutes>()
 const MODAL_OPTIONS = { presentation: "fullScreenModal", animation: "slide_from_bottom" } as const
 
+/** Screens use `getComponent`, so that their modules are evaluated when first opened. */
 export function RootNavigator(): ReactElement {
   const isSignedIn = useIsSignedIn()
   const isDark = useUniwind().theme === "dark"
@@ -44,28 +32,69 @@ export function RootNavigator(): ReactElement {
         {isSignedIn ? (
           <>
             <Stack.Screen name="Main" component={MainNavigator} />
-            <Stack.Screen name="LinkDetail" component={LinkDetailScreen} />
-            <Stack.Screen name="PageDetail" component={PageDetailScreen} />
-            <Stack.Screen name="Analytics" component={AnalyticsScreen} />
-            <Stack.Screen name="ImportExport" component={ImportExportScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="LinkDetail"
+              getComponent={() => require("@/screens/links/link-detail-screen").LinkDetailScreen}
+            />
+            <Stack.Screen
+              name="PageDetail"
+              getComponent={() => require("@/screens/pages/page-detail-screen").PageDetailScreen}
+            />
+            <Stack.Screen
+              name="Analytics"
+              getComponent={() => require("@/screens/analytics/analytics-screen").AnalyticsScreen}
+            />
+            <Stack.Screen
+              name="ImportExport"
+              getComponent={() =>
+                require("@/screens/link-transfer/import-export-screen").ImportExportScreen
+              }
+            />
+            <Stack.Screen
+              name="Settings"
+              getComponent={() => require("@/screens/account/settings-screen").SettingsScreen}
+            />
             <Stack.Group screenOptions={MODAL_OPTIONS}>
-              <Stack.Screen name="LinkEditor" component={LinkEditorScreen} />
-              <Stack.Screen name="PageEditor" component={PageEditorScreen} />
-              <Stack.Screen name="QrEditor" component={QrEditorScreen} />
+              <Stack.Screen
+                name="LinkEditor"
+                getComponent={() => require("@/screens/links/link-editor-screen").LinkEditorScreen}
+              />
+              <Stack.Screen
+                name="PageEditor"
+                getComponent={() => require("@/screens/pages/page-editor-screen").PageEditorScreen}
+              />
+              <Stack.Screen
+                name="QrEditor"
+                getComponent={() => require("@/screens/qr-codes/qr-editor-screen").QrEditorScreen}
+              />
             </Stack.Group>
           </>
         ) : (
           <>
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
-            <Stack.Screen name="GuestTools" component={ToolHubScreen} />
+            <Stack.Screen
+              name="SignIn"
+              getComponent={() => require("@/screens/sign-in/sign-in-screen").SignInScreen}
+            />
+            <Stack.Screen
+              name="SignInCode"
+              getComponent={() => require("@/screens/sign-in/sign-in-code-screen").SignInCodeScreen}
+            />
+            <Stack.Screen
+              name="GuestTools"
+              getComponent={() => require("@/screens/tools/tool-hub-screen").ToolHubScreen}
+            />
           </>
         )}
         {/* The key closes these screens when the user signs in or out. */}
         <Stack.Group navigationKey={isSignedIn ? "owner" : "guest"}>
-          <Stack.Screen name="Tool" component={ToolScreen} />
-          <Stack.Screen name="QrReader" component={QrReaderScreen} />
+          <Stack.Screen
+            name="Tool"
+            getComponent={() => require("@/screens/tools/tool-screen").ToolScreen}
+          />
+          <Stack.Screen
+            name="QrReader"
+            getComponent={() => require("@/screens/qr-codes/qr-reader-screen").QrReaderScreen}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from "react"
-import { Pressable, ScrollView, View } from "react-native"
+import { type ReactElement, type ReactNode, useRef } from "react"
+import { Dimensions, type LayoutChangeEvent, Pressable, ScrollView, View } from "react-native"
 
 import { useServices } from "@/hooks/use-services"
 import { mergeClassNames } from "@/lib/class-names"
 
 import { Text } from "./text"
+
+// The space kept after a selected chip that starts beyond the screen's edge.
+const REVEAL_MARGIN = 48
 
 export type Option<Value> = { value: Value; label: string }
 
@@ -60,21 +63,31 @@ export function ChipGroup<Value>({
   onChange,
   children,
 }: SelectorProps<Value> & { children?: ReactNode }): ReactElement {
+  const scrollView = useRef<ScrollView>(null)
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflow = layout.x + layout.width + REVEAL_MARGIN - Dimensions.get("window").width
+    if (overflow > 0) scrollView.current?.scrollTo({ x: overflow, animated: false })
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      className="-mx-4 shrink-0 grow-0"
+      className="-mx-4"
+      style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerClassName="gap-2 px-4"
     >
       {options.map((option) => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={option.label} onLayout={option.value === value ? revealChip : undefined}>
+          <Chip
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
       {children}
     </ScrollView>

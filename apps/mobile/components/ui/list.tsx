@@ -95,7 +95,7 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View className="flex-1">
+      <View className="min-w-[40%] flex-1">
         <Text variant="label" className={isDestructive ? "text-destructive" : undefined}>
           {label}
         </Text>
@@ -107,7 +107,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text variant="caption" numberOfLines={1} className="max-w-[45%]">
+        <Text variant="caption" numberOfLines={1} className="max-w-[45%] shrink">
           {value}
         </Text>
       ) : null}

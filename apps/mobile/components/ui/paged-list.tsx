@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list"
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query"
-import type { ReactElement } from "react"
+import { type ReactElement, useCallback } from "react"
 import { ActivityIndicator, View } from "react-native"
 
 import type { ResultPage } from "@/hooks/query-options"
@@ -12,6 +12,7 @@ import { ListSkeleton } from "./skeleton"
 
 type PagedListProps<Item> = {
   query: UseInfiniteQueryResult<InfiniteData<ResultPage<Item>>>
+  /** Keep it stable with `useCallback`, so that a live update renders only the row it changes. */
   renderItem: (item: Item) => ReactElement
   emptyState: ReactElement
 }
@@ -22,6 +23,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
 }: PagedListProps<Item>): ReactElement {
+  const renderListItem = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem])
   return (
     <QueryBoundary query={query} skeleton={<ListSkeleton />}>
       {({ pages }) => {
@@ -32,7 +34,7 @@ export function PagedList<Item extends { id: string }>({
           <FlashList
             data={items}
             keyExtractor={(item) => item.id}
-            renderItem={({ item }) => renderItem(item)}
+            renderItem={renderListItem}
             ItemSeparatorComponent={Separator}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
