@@ -1,38 +1,36 @@
 import type { ReactElement } from "react"
 import { WebView as NativeWebView } from "react-native-webview"
 
-export type WebViewProps = {
+type WebViewContent =
+  /** Untrusted markup. Its scripts do not run. */
+  | { html: string; url?: never }
+  /** A page of the app's own server. */
+  | { url: string; html?: never }
+
+export type WebViewProps = WebViewContent & {
   label: string
-  html: string
-  /** The address that relative URLs in `html` resolve against, with a trailing slash. */
-  baseUrl?: string
-  /** Set only for trusted `html`. */
-  allowsScripts?: boolean
-  /** Receives the URL of a pressed link. The view itself never leaves `html`. */
+  /** Receives the URL of a pressed link. The view itself never navigates. */
   onLinkPress?: (url: string) => void
 }
 
-/** Shows an HTML document, and fills its parent. */
-export function WebView({
-  label,
-  html,
-  baseUrl = "about:blank",
-  allowsScripts = false,
-  onLinkPress,
-}: WebViewProps): ReactElement {
+const BLANK_URL = "about:blank"
+
+/** Shows one document, and fills its parent. */
+export function WebView({ label, html, url, onLinkPress }: WebViewProps): ReactElement {
   return (
     <NativeWebView
       aria-label={label}
-      source={{ html, baseUrl }}
+      source={url === undefined ? { html } : { uri: url }}
       // The library hands any other origin to the system, without asking the handler below.
       originWhitelist={["*"]}
-      javaScriptEnabled={allowsScripts}
+      javaScriptEnabled={url !== undefined}
+      startInLoadingState={url !== undefined}
       allowsInlineMediaPlayback
       setSupportMultipleWindows={false}
-      onShouldStartLoadWithRequest={({ url, isTopFrame }) => {
+      onShouldStartLoadWithRequest={(request) => {
         // Android leaves `isTopFrame` undefined.
-        if (url === baseUrl || isTopFrame === false) return true
-        onLinkPress?.(url)
+        if (request.url === (url ?? BLANK_URL) || request.isTopFrame === false) return true
+        onLinkPress?.(request.url)
         return false
       }}
     />

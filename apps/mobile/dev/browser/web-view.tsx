@@ -1,21 +1,15 @@
-import { escapeAttribute } from "entities"
 import type { ReactElement } from "react"
 
 import type { WebViewProps } from "@/services/web-view"
 
-/** Links open in a new tab, because a sandboxed frame cannot report a press. */
-export function BrowserWebView({
-  label,
-  html,
-  baseUrl = "about:blank",
-  allowsScripts = false,
-}: WebViewProps): ReactElement {
-  const baseElement = `<base href="${escapeAttribute(baseUrl)}" target="_blank">`
+/** A frame cannot report a pressed link, so `onLinkPress` is never called. */
+export function BrowserWebView({ label, html, url }: WebViewProps): ReactElement {
   return (
     <iframe
       title={label}
-      sandbox={allowsScripts ? "allow-popups allow-scripts" : "allow-popups"}
-      srcDoc={`<!doctype html>${baseElement}${html}`}
+      src={url}
+      srcDoc={html}
+      sandbox={url === undefined ? "" : undefined}
       style={{ flex: 1, width: "100%", border: 0, background: "white" }}
     />
   )
