@@ -35,7 +35,7 @@ async function publishAndCopyUrl(page: Page): Promise<string> {
 test("acceptance 9: the public page shows reordered blocks and the SEO title", async ({
   page,
   account,
-  visitorPage,
+  context,
 }) => {
   await openApp(page, account)
   await openBlankPage(page, "Night Lanterns", createUniqueSlug("lanterns"))
@@ -47,7 +47,9 @@ test("acceptance 9: the public page shows reordered blocks and the SEO title", a
   await openTab(page, "Settings")
   await fillField(page, "SEO title", "Night Lanterns, folk duo")
 
-  await visitorPage.goto(await publishAndCopyUrl(page))
+  const pageUrl = await publishAndCopyUrl(page)
+  const visitorPage = await context.newPage()
+  await visitorPage.goto(pageUrl)
 
   await expect(visitorPage).toHaveTitle("Night Lanterns, folk duo")
   await expect(visitorPage.getByRole("heading", { level: 2 })).toHaveText([
@@ -108,6 +110,7 @@ test("a band builds a page, shares it and reads the taps", async ({ page, accoun
       const destinationRequest = context.waitForEvent("request", (request) => request.url() === url)
       await fanPage.getByRole("link", { name }).click({ noWaitAfter: true })
       await destinationRequest
+      await fanPage.close()
     }
   })
 

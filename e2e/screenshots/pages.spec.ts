@@ -59,14 +59,13 @@ test("page list and detail", async ({ page, account, context, visitorPage }) => 
   const { slug, short_url } = await createBandPage(account)
   await visitorPage.goto(short_url)
   await visitorPage.getByRole("link", { name: "Listen to Low Tide" }).click({ noWaitAfter: true })
+  await page.bringToFront()
   await openApp(page, account)
   await openTab(page, "Pages")
   await captureScreen(page, "page-list")
 
   await pressButton(page, new RegExp(slug))
   await captureScreen(page, "page-detail")
-  await page.getByText("Delete page").scrollIntoViewIfNeeded()
-  await captureScreen(page, "page-detail-taps")
   await captureSheet(page, "Delete page", "page-delete")
 
   await pressButton(page, "Back")

@@ -70,7 +70,7 @@ export function useTapTargets(page: Page | undefined): TapTarget[] {
   const { data } = useQuery({
     ...PERSISTED_QUERY,
     enabled: page !== undefined,
-    queryKey: [...queryKeys.getPage(pageId), "taps"],
+    queryKey: [...queryKeys.analytics, "taps", pageId],
     queryFn: ({ signal }) =>
       api.get("/api/pages/{page_id}/taps", { path: { page_id: pageId }, signal }),
   })

@@ -70,9 +70,11 @@ export function BlockSheet({
       }}
     >
       <Fields
+        // A field array does not follow a change of its name.
+        key={index}
         control={control}
         name={`blocks.${index}.data`}
-        isNew={isNew}
+        isNew={isNew && index === blockList.blocks.length - 1}
         tapTargets={tapTargets.filter((target) => target.blockId === block.id)}
       />
       <BlockVisibilityFields control={control} name={`blocks.${index}`} />

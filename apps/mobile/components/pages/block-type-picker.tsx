@@ -12,7 +12,7 @@ const DESCRIPTIONS: Record<BlockType, string> = {
   text: "A bio, a note or opening hours",
   image: "A photo or poster, with a link if you like",
   social_icons: "Your profiles in one row",
-  video_embed: "YouTube, Vimeo, Spotify, SoundCloud or a file",
+  video_embed: "YouTube, Vimeo, Spotify and more",
   contact: "Details that people can save to their phone",
   divider: "A line between blocks",
 }

@@ -31,16 +31,25 @@ export function BlockVisibilityFields({
   }
 
   return (
-    <ListGroup>
-      <SwitchRow icon={EyeOff} label="Hide" value={hidden.value} onValueChange={hidden.onChange} />
-      <SwitchRow
-        icon={CalendarClock}
-        label="Schedule"
-        value={isScheduled}
-        onValueChange={(isOn) => changeSchedule(isOn ? getNextDay(null).toISOString() : null, null)}
-      />
+    <>
+      <ListGroup>
+        <SwitchRow
+          icon={EyeOff}
+          label="Hide"
+          value={hidden.value}
+          onValueChange={hidden.onChange}
+        />
+        <SwitchRow
+          icon={CalendarClock}
+          label="Schedule"
+          value={isScheduled}
+          onValueChange={(isOn) =>
+            changeSchedule(isOn ? getNextDay(null).toISOString() : null, null)
+          }
+        />
+      </ListGroup>
       {isScheduled && (
-        <View className="gap-2 px-4 py-3">
+        <View className="gap-2">
           <DateTimeField
             label="Start time"
             value={start.value}
@@ -56,6 +65,6 @@ export function BlockVisibilityFields({
           />
         </View>
       )}
-    </ListGroup>
+    </>
   )
 }

@@ -41,7 +41,7 @@ export function DesignTab({ control }: { control: PageControl }): ReactElement {
 
   return (
     <>
-      <View className="px-4 pb-1">{sample}</View>
+      <View className="px-4 pb-2">{sample}</View>
       <ScreenScrollView>
         <Section title="Themes">
           <PresetPicker theme={theme} onChange={changeTheme} />

@@ -22,7 +22,7 @@ export function TemplatePicker({
         <Text role="heading" variant="headline">
           What’s your page for?
         </Text>
-        <Text variant="muted">Pick a starting point. You can change every part of it.</Text>
+        <Text variant="muted">You can change every part of it later.</Text>
       </View>
       <View className="gap-2">
         {STARTER_TEMPLATES.map((template) => (

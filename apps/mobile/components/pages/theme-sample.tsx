@@ -12,7 +12,7 @@ import type { PageTheme } from "@/lib/pages/theme-presets"
 const CORNER_RADII = { square: 0.04, rounded: 0.25, pill: 0.5 }
 const SOFT_BUTTON_ALPHA = "29"
 
-export function ThemeBackground({
+function ThemeBackground({
   theme,
   style,
   children,
@@ -35,7 +35,7 @@ export function ThemeBackground({
 
 type ThemeTextProps = { theme: PageTheme; size: number; color?: string; children: string }
 
-export function ThemeText({ theme, size, color, children }: ThemeTextProps): ReactElement {
+function ThemeText({ theme, size, color, children }: ThemeTextProps): ReactElement {
   return (
     <NativeText
       numberOfLines={1}
@@ -55,7 +55,7 @@ export function ThemeText({ theme, size, color, children }: ThemeTextProps): Rea
 
 type ThemeButtonProps = { theme: PageTheme; height: number; label?: string }
 
-export function ThemeButton({ theme, height, label }: ThemeButtonProps): ReactElement {
+function ThemeButton({ theme, height, label }: ThemeButtonProps): ReactElement {
   const lineWidth = height > 24 ? 2 : 1
   const styles: Record<PageTheme["button_style"], ViewStyle> = {
     solid: { backgroundColor: theme.button },
@@ -120,16 +120,20 @@ type PageAvatarProps = { theme: PageTheme; title: string; url: string | null; si
 /** The page's photo, or else its initials in its theme. */
 export function PageAvatar({ theme, title, url, size }: PageAvatarProps): ReactElement {
   const dimensions = { width: size, height: size }
+  const initialsColor = getButtonLabelColor({ ...theme, button_style: "solid" })
   return (
     <View aria-hidden className="overflow-hidden rounded-full border border-border">
       {url ? (
         <Image source={url} recyclingKey={url} style={dimensions} />
       ) : (
-        <ThemeBackground theme={theme} style={dimensions}>
-          <ThemeText theme={theme} size={size * 0.38}>
+        <View
+          className="items-center justify-center"
+          style={[dimensions, { backgroundColor: theme.button }]}
+        >
+          <ThemeText theme={theme} size={size * 0.38} color={initialsColor}>
             {getInitials(title)}
           </ThemeText>
-        </ThemeBackground>
+        </View>
       )}
     </View>
   )

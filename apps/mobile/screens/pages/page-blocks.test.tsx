@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 
+import { createPickedImage } from "@/dev/fakes/photo-library"
 import { convertToBlockValues, describeBlock } from "@/lib/pages/blocks"
 import {
   createPageContext,
@@ -58,6 +59,39 @@ test("a removed social profile is not saved", async () => {
   expect(context.getSavedPage().blocks[3]?.data).toEqual({
     profiles: [{ network: "github", url: "https://github.com/ada" }],
   })
+})
+
+test("a social block that moved takes further profiles", async () => {
+  await startBlock("Social icons")
+  await pressButton("Add TikTok")
+  await fillField("TikTok", "@ada")
+  await pressButton("Move up")
+  await pressButton("Add GitHub")
+  await fillField("GitHub", "@ada")
+  await pressButton("Done")
+  await savePage()
+
+  expect(context.getSavedPage().blocks[2]?.data).toMatchObject({
+    profiles: [{ network: "tiktok" }, { network: "github" }],
+  })
+})
+
+test("an image block is saved with its upload", async () => {
+  context.services.photoLibrary.nextImage = createPickedImage(new Uint8Array(8))
+  await startBlock("Image")
+  await pressButton("Choose image")
+  await screen.findByRole("button", { name: "Remove image" })
+  await pressButton("Done")
+  await savePage()
+
+  expect(context.getSavedPage().blocks[3]?.data).toMatchObject({ path: expect.any(String) })
+})
+
+test("a divider is added without a form", async () => {
+  await startBlock("Divider")
+  await savePage()
+
+  expect(getSavedBlockTitles()).toEqual(["Shows", "Tickets", "Thanks", "Divider"])
 })
 
 test("a video file plays in its form", async () => {
