@@ -32,7 +32,7 @@ export function ConfirmDialog({
       <AlertDialog.Portal hostName={useOverlayHostName()}>
         <WindowOverlay isModal>
           <View className="absolute inset-0 z-[10000] items-center justify-center bg-scrim p-6">
-            <AlertDialog.Content>
+            <AlertDialog.Content style={{ maxWidth: "100%" }}>
               <View className="w-80 max-w-full gap-2 rounded-3xl border border-border bg-background p-5">
                 <AlertDialog.Title asChild>
                   <Text variant="headline">{title}</Text>
