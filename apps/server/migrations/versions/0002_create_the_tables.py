@@ -299,7 +299,7 @@ def upgrade() -> None:
         sa.Column("scope_id", sa.Uuid(), nullable=False),
         sa.Column("dimension", sa.Text(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
-        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("value", sa.Text(collation="C"), nullable=False),
         sa.Column("visit_count", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["scope_id"],

@@ -55,4 +55,5 @@ class DimensionTotal(Rollup, Model):
 
     dimension: Mapped[Dimension] = mapped_column(Text, primary_key=True)
     day: Mapped[date] = mapped_column(primary_key=True)
-    value: Mapped[str] = mapped_column(primary_key=True)
+    # Bytewise comparison keeps the index cheap in a database with a linguistic collation.
+    value: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
