@@ -1,5 +1,17 @@
+import type { Page } from "@playwright/test"
+
 import { expect, openApp, openTab, pressButton, test } from "../support/fixtures"
 import { getApiUrl } from "../support/server"
+
+/** Sends touch events, because a mouse drag also clicks the row. */
+async function swipeLeft(page: Page, y: number): Promise<void> {
+  const session = await page.context().newCDPSession(page)
+  for (let x = 300; x >= 150; x -= 15) {
+    const type = x === 300 ? "touchStart" : "touchMove"
+    await session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] })
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] })
+}
 
 test("scrolling loads the links past the first page", async ({ page, account }) => {
   for (let index = 0; index < 35; index++) {
@@ -20,11 +32,12 @@ test("a swipe and a confirmation delete a link", async ({ page, account }) => {
   await account.api.post("/api/links", { body: { destination_url: "https://example.org/sale" } })
   await openApp(page, account)
   await openTab(page, "Links")
-  const row = (await page.getByText("example.org/sale").last().boundingBox())!
-  await page.mouse.move(300, row.y)
-  await page.mouse.down()
-  await page.mouse.move(150, row.y, { steps: 10 })
-  await page.mouse.up()
+  await page.getByLabel("Search links").waitFor()
+  const { y } = (await page
+    .getByRole("button", { name: /example\.org\/sale/ })
+    .last()
+    .boundingBox())!
+  await swipeLeft(page, y + 20)
   await page.getByTestId("swipe-delete").click()
   await pressButton(page, "Delete")
 

@@ -2,7 +2,7 @@ import type { Page, Route } from "@playwright/test"
 
 import { expect, openApp, openTab, pressButton, test } from "../support/fixtures"
 import { captureScreen } from "../support/screenshots"
-import { getApiUrl, getDemoAccount } from "../support/server"
+import { createUniqueSlug, getApiUrl, getDemoAccount } from "../support/server"
 
 async function openDemoList(page: Page): Promise<void> {
   await openApp(page, await getDemoAccount())
@@ -130,4 +130,34 @@ test("new link", async ({ page, context }) => {
 
   await context.setOffline(true)
   await captureScreen(page, "link-editor-offline")
+})
+
+test("link with long values and every option", async ({ page, account }) => {
+  const url = `https://shop.example.org/${"long-path/".repeat(12)}?utm_source=newsletter`
+  await account.api.post("/api/links", {
+    body: {
+      slug: createUniqueSlug("w".repeat(31)),
+      title: "The annual spring and early summer clearance sale",
+      destination_url: url,
+      fallback_url: url,
+      start_at: "2020-03-01T09:00:00Z",
+      end_at: "2999-04-30T22:00:00Z",
+      click_limit: 1_000_000,
+      password: "abcd",
+      sensitive: true,
+      tags: ["newsletter", "clearance", "print"],
+      rules: ["GS", "DE", "DE"].map((value) => ({ kind: "country", value, url })),
+    },
+  })
+  await openApp(page, account)
+  await openTab(page, "Links")
+  await expect(page.getByRole("button", { name: "Filter by tag" })).toBeVisible()
+  await captureScreen(page, "link-list-long")
+  await pressButton(page, /wwww/)
+  await captureScreen(page, "link-detail-long")
+  await captureSheet(page, /^Try it$/, "link-try-it-gates")
+  await captureBottom(page, "Delete link", "link-detail-options")
+  await pressButton(page, "Edit")
+  await captureSheet(page, /Targeting/, "link-editor-targeting-long")
+  await captureSheet(page, /^Password/, "link-editor-password-saved")
 })

@@ -24,11 +24,11 @@ export function LinkSettings({ link }: { link: Link }): ReactElement {
         <ListRow
           icon={CalendarCheck}
           label="Start"
-          value={formatDateTime(new Date(link.start_at))}
+          description={formatDateTime(new Date(link.start_at))}
         />
       )}
       {link.end_at !== null && (
-        <ListRow icon={CalendarX} label="End" value={formatDateTime(new Date(link.end_at))} />
+        <ListRow icon={CalendarX} label="End" description={formatDateTime(new Date(link.end_at))} />
       )}
       {link.click_limit !== null && (
         <ListRow

@@ -53,7 +53,7 @@ export function TargetOverview({
           >
             {slug}
           </Text>
-          <Text variant="caption" numberOfLines={2} className="mt-1 max-w-full">
+          <Text variant="caption" numberOfLines={1} className="mt-1 max-w-full">
             {subtitle}
           </Text>
         </View>

@@ -70,8 +70,8 @@ export function TargetSummary({
 }
 
 function Monogram({ text }: { text: string }): ReactElement {
-  const checksum = [...text].reduce((sum, character) => sum + character.charCodeAt(0), 0)
-  const tint = TINTS[checksum % TINTS.length]!
+  const hash = [...text].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 991, 0)
+  const tint = TINTS[hash % TINTS.length]!
   return (
     <View
       aria-hidden

@@ -89,8 +89,10 @@ function createBlankLink(state: FakeState, ownerId: string): FakeLink {
 }
 
 function hasEveryTerm({ slug, title, destination_url }: Link, search: string): boolean {
-  const text = `${slug} ${title ?? ""} ${destination_url}`.toLowerCase()
-  return search.split(/\s+/).every((term) => text.includes(term.toLowerCase()))
+  const text = ` ${slug} ${title ?? ""} ${destination_url}`.toLowerCase()
+  const hasTerm = (term: string) =>
+    /^[a-z0-9]{1,2}$/.test(term) ? new RegExp(`[ /._=-]${term}`).test(text) : text.includes(term)
+  return search.toLowerCase().split(/\s+/).every(hasTerm)
 }
 
 export const linkRoutes = [

@@ -51,7 +51,11 @@ export function LinkDetailScreen({ navigation, route }: ScreenProps<"LinkDetail"
             <TargetOverview
               slug={link.slug}
               shortUrl={link.short_url}
-              subtitle={formatUrl(link.destination_url)}
+              subtitle={
+                link.rotation.length > 0
+                  ? `Rotates ${link.rotation.length} destinations`
+                  : formatUrl(link.destination_url)
+              }
               status={link.status}
               name={link.title ?? link.slug}
               linkId={link.id}

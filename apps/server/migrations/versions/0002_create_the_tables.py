@@ -107,7 +107,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "slug || ' ' || coalesce(title, '') || ' ' || destination_url", persisted=True
+                "lower(' ' || slug || ' ' || coalesce(title, '') || ' ' || destination_url)",
+                persisted=True,
             ),
             nullable=False,
         ),
@@ -133,6 +134,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_links_owner_id_slug_id"), "links", ["owner_id", "slug", "id"], unique=False
+    )
+    op.create_index(
+        "ix_links_restricted",
+        "links",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "(start_at IS NOT NULL OR end_at IS NOT NULL OR click_limit IS NOT NULL OR NOT enabled)"
+        ),
     )
     op.create_index(
         op.f("ix_links_search_text"),
@@ -422,6 +432,13 @@ def downgrade() -> None:
         table_name="links",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        "ix_links_restricted",
+        table_name="links",
+        postgresql_where=sa.text(
+            "(start_at IS NOT NULL OR end_at IS NOT NULL OR click_limit IS NOT NULL OR NOT enabled)"
+        ),
     )
     op.drop_index(op.f("ix_links_owner_id_slug_id"), table_name="links")
     op.drop_index(op.f("ix_links_owner_id_created_at_id"), table_name="links")

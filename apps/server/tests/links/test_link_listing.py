@@ -34,6 +34,26 @@ def test_search_matches_slug_title_and_destination(owner, search):
     assert list_slugs(owner, search=search) == ["spring"]
 
 
+@pytest.mark.parametrize(
+    ("search", "is_match"),
+    [
+        ("re", True),
+        ("Q3", True),
+        ("ep", False),
+        ("epo", True),
+        ("北京", True),
+        ("ÜBER", True),
+        ("org/a_b", True),
+        ("r_p", False),
+        ("\\", False),
+    ],
+)
+def test_search_matches_substrings_and_short_word_prefixes(owner, search, is_match):
+    url = "https://example.org/a_b"
+    owner.create_link(slug="report-q3", title="Über 在北京", destination_url=url)
+    assert bool(list_slugs(owner, search=search)) == is_match
+
+
 def test_invalid_cursor_is_a_field_error(owner):
     assert list(owner.get("/api/links?cursor=x").json["field_errors"]) == ["cursor"]
 

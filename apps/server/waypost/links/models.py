@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, Text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -14,6 +14,10 @@ from waypost.slugs.models import Target, create_slug_foreign_key
 RuleKind = Literal["country", "device", "language", "os"]
 
 BROKEN_DESTINATION_FAILURE_COUNT = 2
+# Holds for every link whose status can be other than "active".
+RESTRICTED_LINK_CONDITION = text(
+    "(start_at IS NOT NULL OR end_at IS NOT NULL OR click_limit IS NOT NULL OR NOT enabled)"
+)
 
 
 class TargetRule(Model):
@@ -38,6 +42,13 @@ class Link(Target, Model):
         CheckConstraint("click_limit >= 1", name="click_limit_positive"),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "owner_id", "slug", "id"),
+        Index(
+            "ix_links_restricted",
+            "owner_id",
+            "created_at",
+            "id",
+            postgresql_where=RESTRICTED_LINK_CONDITION,
+        ),
         Index(None, "tags", postgresql_using="gin"),
         Index(
             None,
@@ -61,7 +72,10 @@ class Link(Target, Model):
     # Consecutive failures of the daily destination check.
     destination_failure_count: Mapped[int] = mapped_column(default=0)
     search_text: Mapped[str] = mapped_column(
-        Computed("slug || ' ' || coalesce(title, '') || ' ' || destination_url", persisted=True),
+        Computed(
+            "lower(' ' || slug || ' ' || coalesce(title, '') || ' ' || destination_url)",
+            persisted=True,
+        ),
         deferred=True,
     )
 

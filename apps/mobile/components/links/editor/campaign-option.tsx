@@ -26,7 +26,7 @@ export function CampaignOption(props: LinkOptionProps): ReactElement {
       icon={Megaphone}
       label="Campaign (UTM)"
       summary={summary}
-      description={untaggedCount > 0 ? `Missing on ${untaggedText}` : undefined}
+      note={untaggedCount > 0 ? `Missing on ${untaggedText}` : undefined}
     >
       <Text variant="muted">
         {hasDestination

@@ -8,11 +8,15 @@ import type { LinkFormValues } from "@/lib/schemas/link-form"
 
 import type { LinkOptionProps } from "./form-types"
 
+// A longer summary goes under the label, where it is not cut.
+const MAX_INLINE_SUMMARY_LENGTH = 10
+
 type OptionRowProps = LinkOptionProps & {
   icon: LucideIcon
   label: string
   summary: string
-  description?: string
+  /** Shown under the label. */
+  note?: string
   /** The fields in the sheet. They are validated when it closes, and mark the row if invalid. */
   fieldNames?: (keyof LinkFormValues)[]
   children: ReactNode
@@ -26,18 +30,21 @@ export function OptionRow({
   onClose,
   label,
   summary,
+  icon,
+  note,
   fieldNames = [],
   children,
-  ...row
 }: OptionRowProps): ReactElement {
   const { errors } = useFormState({ control: form.control, name: fieldNames })
   const hasError = fieldNames.some((name) => errors[name])
+  const isSummaryShort = summary.length <= MAX_INLINE_SUMMARY_LENGTH
   return (
     <>
       <ListRow
-        {...row}
+        icon={icon}
         label={label}
-        value={summary}
+        value={isSummaryShort ? summary : undefined}
+        description={[!isSummaryShort && summary, note].filter(Boolean).join("\n")}
         error={hasError ? "Something here needs fixing" : undefined}
         onPress={onOpen}
       />
