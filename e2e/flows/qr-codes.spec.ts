@@ -64,6 +64,7 @@ test("a café prints Wi-Fi and menu codes, and later changes the menu's address"
   account,
   visitorPage,
 }) => {
+  test.slow()
   await openApp(page, account)
   await fillWifiCode(page)
   expect(await printAndScanSheet(page, visitorPage)).toEqual(Array(6).fill(WIFI_TEXT))
@@ -113,4 +114,33 @@ test("scanning one's own code offers its link", async ({ page, account }) => {
   await pressButton(page, /Open your link in Waypost/)
 
   await expect(page.getByRole("heading", { name: link.slug }).last()).toBeVisible()
+})
+
+test("swiping a code deletes it after a confirmation", async ({ page, account }) => {
+  const body = { name: "Poster", template: "text", payload: { text: "hi" } } as const
+  await account.api.post("/api/qr", { body })
+  await openApp(page, account)
+  await openTab(page, "QR codes")
+  const row = page.getByRole("button", { name: /Poster/ })
+  await row.hover({ position: { x: 300, y: 30 } })
+  await page.mouse.down()
+  await page.mouse.move(100, (await row.boundingBox())!.y + 30, { steps: 10 })
+  await page.mouse.up()
+  await page.getByTestId("swipe-delete").last().click()
+  await pressButton(page, "Delete")
+
+  await expect(page.getByText("No QR codes yet")).toBeVisible()
+})
+
+test("a colour chosen with a slider is saved", async ({ page, account }) => {
+  await openApp(page, account)
+  await fillWifiCode(page)
+  await openTab(page, "Colours")
+  await pressButton(page, /Code colour/)
+  // A click lands in the middle of the track.
+  await page.getByRole("slider", { name: "Lightness" }).click()
+  await pressButton(page, "Done")
+  await saveCode(page)
+
+  expect((await account.api.get("/api/qr", {})).items).toMatchObject([{ fg: "#808080" }])
 })

@@ -1,3 +1,5 @@
+import type { Route } from "@playwright/test"
+
 import { expect, openApp, openTab, pressButton, test } from "../support/fixtures"
 import { createLogoPng, pickPhotoWithButton, scanWithCamera } from "../support/qr-codes"
 import { captureScreen } from "../support/screenshots"
@@ -73,6 +75,17 @@ test("QR code of a renamed link", async ({ page, account }) => {
   await page.getByLabel("Search QR codes").fill("poster")
   await expect(page.getByText("No matching codes")).toBeVisible()
   await captureScreen(page, "qr-list-no-match")
+})
+
+test("QR list while loading and after an error", async ({ page, account }) => {
+  await openApp(page, account)
+  const heldRequest = new Promise<Route>((resolve) => void page.route(/\/api\/qr\?/, resolve))
+  await openTab(page, "QR codes")
+  await captureScreen(page, "qr-list-loading")
+
+  await (await heldRequest).fulfill({ status: 503, json: {} })
+  await expect(page.getByText("That didn’t load")).toBeVisible()
+  await captureScreen(page, "qr-list-error")
 })
 
 test("QR reader", async ({ page, account }) => {

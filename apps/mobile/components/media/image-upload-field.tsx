@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native"
 
 import { IconButton } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
+import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { FieldError, FieldLabel } from "@/components/ui/text-field"
 import { useIsOnline } from "@/hooks/use-connectivity"
@@ -84,7 +85,7 @@ export function ImageUploadField({
           <View className="flex-1 gap-0.5">
             <Text variant="label">{pendingImage ? "Uploading…" : actionLabel}</Text>
             {pendingImage ? (
-              <ProgressBar progress={progress} />
+              <ProgressBar label="Upload" progress={progress} />
             ) : (
               <Text variant="caption">
                 {isOnline ? "From your photos, under 5 MB" : "Needs a connection"}
@@ -105,20 +106,6 @@ export function ImageUploadField({
       <FieldError message={errorMessage ?? error} />
       {hint ? <Text variant="caption">{hint}</Text> : null}
       {isDenied && <PermissionDenied permission="photos" purpose="choose an image" />}
-    </View>
-  )
-}
-
-function ProgressBar({ progress }: { progress: number }): ReactElement {
-  const percentage = Math.round(progress * 100)
-  return (
-    <View
-      role="progressbar"
-      aria-label="Upload"
-      aria-valuenow={percentage}
-      className="my-1.5 h-1.5 overflow-hidden rounded-full bg-surface-raised"
-    >
-      <View className="h-full rounded-full bg-accent" style={{ width: `${percentage}%` }} />
     </View>
   )
 }

@@ -28,6 +28,8 @@ const PAPER_OPTIONS = [
 const WIDTH_OPTIONS = [2, 3, 5, 8, 12, 16].map((value) => ({ value, label: `${value} cm` }))
 const DEFAULT_CENTIMETRES = 5
 const PREVIEW_HEIGHT = 170
+// A copy is drawn at this size and scaled, because a frame thinner than a pixel is drawn unevenly.
+const COPY_SIZE = 200
 
 type PrintSheetProps = {
   name: string
@@ -102,12 +104,21 @@ function PagePreview({
   return (
     <View
       aria-hidden
-      className="rounded-sm bg-white shadow-sm"
+      className="overflow-hidden rounded-sm border border-border bg-white"
       style={{ width: layout.page.width * scale, height: PREVIEW_HEIGHT }}
     >
       {layout.positions.map(({ x, y }, index) => (
-        <View key={index} className="absolute" style={{ left: x * scale, top: y * scale }}>
-          <QrImage artwork={sample} size={size} />
+        <View
+          key={index}
+          className="absolute"
+          style={{
+            left: x * scale,
+            top: y * scale,
+            transformOrigin: "top left",
+            transform: [{ scale: size / COPY_SIZE }],
+          }}
+        >
+          <QrImage artwork={sample} size={COPY_SIZE} />
         </View>
       ))}
     </View>

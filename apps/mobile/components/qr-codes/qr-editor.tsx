@@ -1,9 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useNavigation } from "@react-navigation/native"
 import Printer from "lucide-react-native/icons/printer"
-import { type ReactElement, useEffect, useState } from "react"
-import { FormProvider, useForm } from "react-hook-form"
+import { type ReactElement, useEffect, useRef, useState } from "react"
+import { type FieldErrors, FormProvider, useForm } from "react-hook-form"
 import { Keyboard } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 
 import { IconButton } from "@/components/ui/button"
 import { DiscardGuard } from "@/components/ui/discard-guard"
@@ -29,6 +30,8 @@ import { QrPreview } from "./qr-preview"
 const PANELS = { Content: ContentPanel, Colours: ColorPanel, Logo: LogoPanel, Frame: FramePanel }
 type PanelName = keyof typeof PANELS
 const PANEL_OPTIONS = Object.keys(PANELS).map((label) => ({ label, value: label as PanelName }))
+// Roughly the height of the preview and the segmented control.
+const CONTENT_FIELDS_OFFSET = 340
 
 type QrEditorProps = {
   /** When they change, the fields that the user has not edited follow. */
@@ -43,6 +46,7 @@ export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
   const saveQrCode = useSaveQrCode(qrCode?.id)
   const updateLink = useUpdateLink()
   const { renderPng, offscreenViews } = useOffscreenRenderer()
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null)
   const [panelName, setPanelName] = useState<PanelName>("Content")
   const [submissionToPrint, setSubmissionToPrint] = useState<QrSubmission | null>(null)
   const form = useForm({
@@ -62,11 +66,18 @@ export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
   }, [isSaved, navigation])
 
   // Every field that can be invalid is on the Content panel.
-  const showInvalidFields = () => setPanelName("Content")
+  function showInvalidFields({ payload }: FieldErrors<QrFormValues> = {}): void {
+    setPanelName("Content")
+    // An invalid text field is focused, which scrolls to it. A date picker cannot be.
+    const hasInvalidTime = payload?.start_at || payload?.end_at
+    if (hasInvalidTime && !payload.title) scrollView.current?.scrollTo({ y: CONTENT_FIELDS_OFFSET })
+  }
 
   function submitForm(onValid: (submission: QrSubmission) => unknown): void {
-    Keyboard.dismiss()
-    void form.handleSubmit(onValid, showInvalidFields)()
+    void form.handleSubmit((submission) => {
+      Keyboard.dismiss()
+      return onValid(submission)
+    }, showInvalidFields)()
   }
 
   async function saveSubmission({ body, linkUpdate }: QrSubmission): Promise<void> {
@@ -93,7 +104,7 @@ export function QrEditor({ values, qrCode }: QrEditorProps): ReactElement {
           />
         }
       >
-        <ScreenScrollView>
+        <ScreenScrollView ref={scrollView}>
           {qrCode && <LinkWarning qrCode={qrCode} />}
           <QrPreview />
           <SegmentedControl options={PANEL_OPTIONS} value={panelName} onChange={setPanelName} />

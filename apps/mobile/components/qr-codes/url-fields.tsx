@@ -60,7 +60,7 @@ export function UrlFields(): ReactElement {
           control={control}
           name="destination_url"
           label="Destination"
-          hint="Change it any time. Printed codes follow."
+          hint="Changing it keeps the code the same."
         />
       ) : (
         <PayloadField

@@ -12,14 +12,17 @@ import { Screen, ScreenScrollView } from "@/components/ui/screen"
 import { useImagePicker } from "@/hooks/use-image-picker"
 import { usePhotoDecoder } from "@/hooks/use-qr-reader"
 import { useServices } from "@/hooks/use-services"
+import { useScanRecorder } from "@/hooks/use-tool-history"
 
 export function QrReaderScreen(): ReactElement {
   const { haptics } = useServices()
+  const recordScan = useScanRecorder()
   const [text, setText] = useState<string | null>(null)
 
   // The camera reports a code on every frame until it is unmounted, so this follows the state.
-  const announceScan = useEffectEvent((_scannedText: string) => {
+  const announceScan = useEffectEvent((scannedText: string) => {
     haptics.play("success")
+    recordScan(scannedText)
   })
   useEffect(() => {
     if (text !== null) announceScan(text)

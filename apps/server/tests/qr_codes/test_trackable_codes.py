@@ -60,6 +60,11 @@ def test_list_filters_by_link(owner, link_url, qr_code_url, post_qr_code):
     assert listed.json["items"] == [owner.get(qr_code_url).json]
 
 
+def test_search_matches_the_destination(owner, link_url, qr_code_url):
+    owner.patch(link_url, json={"destination_url": "https://example.org/summer"})
+    assert owner.get("/api/qr?search=summer").json["items"] == [owner.get(qr_code_url).json]
+
+
 def test_link_of_another_owner_is_a_field_error(other_owner, post_qr_code):
     response = post_qr_code(link_id=other_owner.create_link()["id"])
     assert list(response.json["field_errors"]) == ["link_id"]

@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 
 from waypost.errors import NotFoundError
 from waypost.extensions import db
+from waypost.links.models import Link
 from waypost.pagination import ResultPage, SortOrder, paginate
 from waypost.qr_codes.models import QrCode
 from waypost.qr_codes.schemas import QrCodeListQuery
@@ -33,9 +34,9 @@ def get_owned_qr_code(owner_id: UUID, qr_code_id: UUID, for_update: bool = False
 
 
 def search_qr_codes(owner_id: UUID, query: QrCodeListQuery) -> ResultPage[QrCode]:
-    statement = select(QrCode).where(QrCode.owner_id == owner_id)
+    statement = select(QrCode).outerjoin(QrCode.link).where(QrCode.owner_id == owner_id)
     payload_texts = (QrCode.payload[key].astext for key in SEARCHED_PAYLOAD_KEYS)
-    search_text = func.concat_ws(" ", QrCode.name, *payload_texts)
+    search_text = func.concat_ws(" ", QrCode.name, Link.destination_url, *payload_texts)
     for term in query.search.split():
         statement = statement.where(search_text.icontains(term, autoescape=True))
     if query.link_id:
