@@ -46,6 +46,10 @@ test("Home of a new account", async ({ page, account }) => {
   await pressButton(page, "Shorten")
   await expect(page.getByText("Top this week")).toBeVisible()
   await captureScreen(page, "home-shortened")
+
+  await pressButton(page, "See all")
+  await pressButton(page, /spring-sale/)
+  await captureScreen(page, "analytics-link-trend-empty")
 })
 
 test("analytics of a link", async ({ page }) => {
@@ -64,6 +68,15 @@ test("analytics of a link", async ({ page }) => {
     .hover()
   await page.mouse.down()
   await captureScreen(page, "analytics-read-out")
+})
+
+test("analytics of a page", async ({ page }) => {
+  await openApp(page, await getDemoAccount())
+  await openTab(page, "Pages")
+  await pressButton(page, /lanterns/)
+  await pressButton(page, "Analytics")
+  await pressButton(page, "Taps")
+  await captureScreen(page, "analytics-page-taps")
 })
 
 test("analytics of the account", async ({ page, context }) => {

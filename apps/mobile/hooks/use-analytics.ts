@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 
+import { createCsvFile } from "@/lib/csv-file"
 import { getTimeZone } from "@/lib/format"
 import type { Schemas } from "@/services/api/types"
 
@@ -43,12 +44,8 @@ export function useAnalyticsExport(
     mutationFn: async (range) => {
       const query = { target: target?.id, range, tz: getTimeZone() }
       const csv = await api.get("/api/analytics/export", { query })
-      await sharing.shareFile({
-        name: `${target?.slug ?? "waypost"}-${range}-days.csv`,
-        mimeType: "text/csv",
-        // Decoding the response may drop the byte order mark, by which Excel recognises UTF-8.
-        contents: csv.replace(/^\uFEFF?/, "\uFEFF"),
-      })
+      const fileName = `${target?.slug ?? "waypost"}-${range}-days.csv`
+      await sharing.shareFile(createCsvFile(fileName, csv))
     },
   })
 }

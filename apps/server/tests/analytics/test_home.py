@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from waypost.home import top_links as top_links_module
+
 pytestmark = pytest.mark.usefixtures("small_chunks")
 
 
@@ -33,6 +35,22 @@ def test_top_links_rank_this_weeks_clicks_on_links(owner, page, store_visits, cl
     ]
 
 
+@pytest.fixture
+def cached_ranking(monkeypatch):
+    monkeypatch.setattr(top_links_module, "MIN_CACHED_VISIT_COUNT", 0)
+
+
+@pytest.mark.usefixtures("cached_ranking")
+def test_a_busy_account_reuses_its_ranking_but_not_its_total(owner, store_visits):
+    link = owner.create_link()
+    store_visits(link, {})
+    owner.get("/api/home")
+    store_visits(link, {})
+    home = owner.get("/api/home").json
+    assert (home["week"]["total_count"], home["top_links"][0]["visit_count"]) == (2, 1)
+
+
+@pytest.mark.usefixtures("cached_ranking")
 def test_a_deleted_link_leaves_the_weeks_figures(owner, store_visits):
     link = owner.create_link()
     store_visits(link, *[{}] * 6)
