@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from tests.support import ApiClient
 from waypost.auth.models import SignInCode
+from waypost.auth.tasks import send_sign_in_code
 
 EMAIL = "ada@example.org"
 
@@ -59,6 +60,17 @@ def test_code_allows_five_attempts(guest, request_code, failure_count, expected_
     for _ in range(failure_count):
         verify_code(guest, get_incorrect_code(code))
     assert verify_code(guest, code).status_code == expected_status
+
+
+@pytest.mark.parametrize(("retry_count", "expected_status"), [(0, 200), (1, 422)])
+def test_new_request_resets_the_attempts_but_a_delivery_retry_does_not(
+    guest, request_code, mailer, retry_count, expected_status
+):
+    incorrect_code = get_incorrect_code(request_code())
+    for _ in range(5):
+        verify_code(guest, incorrect_code)
+    send_sign_in_code.apply([EMAIL], retries=retry_count)
+    assert verify_code(guest, mailer.get_latest_code()).status_code == expected_status
 
 
 def test_sixth_request_for_one_email_is_rate_limited(guest, request_code):

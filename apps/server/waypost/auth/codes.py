@@ -16,18 +16,20 @@ CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
 
 
-def issue_code(email: str) -> str:
+def issue_code(email: str, reset_attempt_count: bool) -> str:
     """Create a code for `email`, replacing the previous one, and return its plain text."""
     code = f"{secrets.randbelow(1_000_000):06d}"
     values = {
         "code_hash": _hash_code(email, code),
-        "attempt_count": 0,
         "expires_at": get_current_time() + CODE_LIFETIME,
     }
+    attempt_count = 0 if reset_attempt_count else SignInCode.attempt_count
     db.session.execute(
         insert(SignInCode)
-        .values(email=email, **values)
-        .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
+        .values(email=email, attempt_count=0, **values)
+        .on_conflict_do_update(
+            index_elements=[SignInCode.email], set_={"attempt_count": attempt_count, **values}
+        )
     )
     db.session.commit()
     return code

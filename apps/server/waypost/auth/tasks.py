@@ -1,4 +1,6 @@
-from celery import shared_task
+import logging
+
+from celery import Task, shared_task
 from flask import render_template
 from flask_mail import Message
 from requests import RequestException
@@ -12,20 +14,26 @@ from waypost.auth.oidc_client import revoke_refresh_token
 from waypost.extensions import db
 from waypost.runtime import get_current_time, get_runtime
 
+logger = logging.getLogger(__name__)
+
 
 # smtplib's exceptions derive from OSError.
-@shared_task(autoretry_for=(OSError, OperationalError), retry_backoff=2, max_retries=7)
-def send_sign_in_code(email: str) -> None:
+@shared_task(bind=True, autoretry_for=(OSError, OperationalError), retry_backoff=2, max_retries=7)
+def send_sign_in_code(task: "Task[[str], None]", email: str) -> None:
     """Generate the code in the worker, so that its plain text never enters the broker."""
-    code = issue_code(email)
-    get_runtime().dependencies.mailer.send_message(
-        Message(
-            subject=f"{code} is your Waypost code",
-            recipients=[email],
-            body=render_template("mail/sign_in_code.txt", code=code),
-            html=render_template("mail/sign_in_code.html", code=code),
-        )
+    # Retries share one attempt count, so that an SMTP outage does not allow more guesses.
+    code = issue_code(email, reset_attempt_count=task.request.retries == 0)
+    message = Message(
+        subject=f"{code} is your Waypost code",
+        recipients=[email],
+        body=render_template("mail/sign_in_code.txt", code=code),
+        html=render_template("mail/sign_in_code.html", code=code),
     )
+    try:
+        get_runtime().dependencies.mailer.send_message(message)
+    except OSError as error:
+        logger.warning("Sign-in email failed with %s", type(error).__name__)
+        raise
 
 
 @shared_task(
