@@ -9,7 +9,8 @@ export const browserWindows: Browser = {
   openInApp: async (url) => open(url, "_blank", "noopener"),
   openExternally: async (url) => open(url, "_blank", "noopener"),
   openSystemSettings: async () => console.info("A phone opens the system settings here"),
-  getAuthRedirectUrl: () => `${location.origin}/sign-in`,
+  // The popup briefly runs the preview, so it needs the same `api` parameter.
+  getAuthRedirectUrl: () => `${location.origin}/sign-in${location.search}`,
   async openAuthSession(url, redirectUrl) {
     const result = await openAuthSessionAsync(url, redirectUrl)
     return result.type === "success" ? result.url : null

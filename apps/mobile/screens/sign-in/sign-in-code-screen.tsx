@@ -16,17 +16,21 @@ import { describeError } from "@/services/api/api-error"
 const RESEND_DELAY_SECONDS = 30
 
 export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">): ReactElement {
-  const { email } = route.params
+  const { email, confirmationToken } = route.params
   const [code, setCode] = useState("")
   const { secondsLeft, restart } = useCountdown(RESEND_DELAY_SECONDS)
   const { showSuccess, showError } = useToast()
   const requestCode = useRequestCode()
   const verifyCode = useVerifyCode()
 
+  function submitCode(value: string): void {
+    verifyCode.mutate({ email, code: value, confirmation_token: confirmationToken })
+  }
+
   function changeCode(value: string): void {
     if (value === code) return
     setCode(value)
-    if (value.length === CODE_LENGTH) verifyCode.mutate({ email, code: value })
+    if (value.length === CODE_LENGTH) submitCode(value)
     else verifyCode.reset()
   }
 
@@ -43,10 +47,11 @@ export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">): ReactEle
       <ScreenScrollView>
         <View className="gap-3 px-2 pt-4">
           <Text role="heading" className="font-bold text-2xl">
-            Check your email
+            {confirmationToken ? "Confirm your email" : "Check your email"}
           </Text>
           <Text variant="muted" className="mb-3">
             We sent a code to <Text variant="label">{email}</Text>. It works for 10 minutes.
+            {confirmationToken ? " You only need to do this once." : null}
           </Text>
           <CodeInput value={code} hasError={verifyCode.isError} onChange={changeCode} />
           <FieldError message={verifyCode.error ? describeError(verifyCode.error) : undefined} />
@@ -55,7 +60,7 @@ export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">): ReactEle
             className="mt-2"
             disabled={code.length < CODE_LENGTH}
             isLoading={verifyCode.isPending}
-            onPress={() => verifyCode.mutate({ email, code })}
+            onPress={() => submitCode(code)}
           />
           {secondsLeft > 0 ? (
             <Text variant="muted" className="py-4 text-center tabular-nums">
