@@ -10,6 +10,8 @@ from tests.faults.deployment import TIMEOUT_SECONDS, create_unique_email
 from tests.faults.invariants import assert_full_recovery
 from tests.faults.load import NEW_DESTINATION_URL
 
+pytestmark = pytest.mark.xdist_group("faults")
+
 
 @contextmanager
 def freeze_services(services):
