@@ -63,6 +63,9 @@ test("an address that Google does not host needs one email code", async ({ page 
 
   await chooseProviderButton(page, "Google", email)
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible()
+
+  // The fake provider's identities are fixed, so this one is unlinked for other tests.
+  await (await createAccount(email)).api.delete("/api/account", {})
 })
 
 test("declining at the provider returns to the sign-in screen", async ({ page }) => {

@@ -68,5 +68,5 @@ export function SocialSignIn({
 
 function describeFailure(error: Error): string {
   if (error instanceof ApiError) return describeError(error)
-  return "Sign-in didn’t finish. Try again, or use your email."
+  return "Sign-in didn’t finish. Try again or use email."
 }

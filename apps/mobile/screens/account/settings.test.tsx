@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { createTestContext, openTab, pressButton, renderApp } from "@/testing/render-app"
 
@@ -6,8 +6,8 @@ async function openSettings() {
   const context = await createTestContext()
   await context.services.storage.setItem("user:draft", "secret")
   renderApp(context)
-  await pressButton("Open menu")
-  await pressButton("Settings")
+  // The drawer reveals its content through animated props, which Jest does not apply.
+  fireEvent.press(await screen.findByText("Settings", { includeHiddenElements: true }))
   await screen.findByText("Default domain")
   return context
 }
