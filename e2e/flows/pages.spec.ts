@@ -115,8 +115,8 @@ test("a band builds a page, shares it and reads the taps", async ({ page, accoun
   })
 
   await expect(page.getByRole("heading", { name: "2 views" })).toBeVisible()
-  await expect(page.getByLabel("Listen to Low Tide: 1 tap")).toBeVisible()
-  await expect(page.getByLabel("Instagram: 1 tap")).toBeVisible()
+  await expect(page.getByLabel("Listen to Low Tide: 1, 50%")).toBeVisible()
+  await expect(page.getByLabel("Instagram: 1, 50%")).toBeVisible()
   await pressButton(page, "Edit")
   await expect(page.getByRole("button", { name: /Listen to Low Tide.*1 tap/ })).toBeVisible()
 })

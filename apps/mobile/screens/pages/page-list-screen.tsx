@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import PanelsTopLeft from "lucide-react-native/icons/panels-top-left"
 import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 import { View } from "react-native"
 
 import { DeletePageDialog } from "@/components/pages/delete-page-dialog"
@@ -32,6 +32,18 @@ export function PageListScreen(): ReactElement {
   const hasNoPages =
     !isFiltered && !query.isPlaceholderData && query.data?.pages[0]?.items.length === 0
   const openEditor = () => navigation.navigate("PageEditor")
+  const renderRow = useCallback(
+    (page: PageListItem) => (
+      <SwipeableRow
+        id={page.id}
+        onPress={() => navigation.navigate("PageDetail", { pageId: page.id })}
+        onDelete={() => setPageToDelete(page)}
+      >
+        <PageSummary page={page} />
+      </SwipeableRow>
+    ),
+    [navigation],
+  )
 
   return (
     <Screen title="Pages" leading="menu">
@@ -43,15 +55,7 @@ export function PageListScreen(): ReactElement {
       )}
       <PagedList
         query={query}
-        renderItem={(page) => (
-          <SwipeableRow
-            id={page.id}
-            onPress={() => navigation.navigate("PageDetail", { pageId: page.id })}
-            onDelete={() => setPageToDelete(page)}
-          >
-            <PageSummary page={page} />
-          </SwipeableRow>
-        )}
+        renderItem={renderRow}
         emptyState={
           hasNoPages ? (
             <EmptyState

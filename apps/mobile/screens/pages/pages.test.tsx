@@ -40,7 +40,7 @@ test("the detail lists the taps per button", async () => {
   getSavedPage().view_count = 12
   await pressButton(/lanterns/)
 
-  expect(await screen.findByLabelText("Tickets: 12 taps")).toBeOnTheScreen()
+  expect(await screen.findByLabelText("Tickets: 12, 100%")).toBeOnTheScreen()
 })
 
 test("a listed page can be copied offline before it was ever opened", async () => {
