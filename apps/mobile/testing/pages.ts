@@ -40,5 +40,5 @@ export async function savePage(): Promise<void> {
 }
 
 export async function setSwitch(label: string, value: boolean): Promise<void> {
-  fireEvent(await screen.findByRole("switch", { name: label }), "valueChange", value)
+  fireEvent(await screen.findByLabelText(label), "valueChange", value)
 }

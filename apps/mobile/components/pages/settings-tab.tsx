@@ -1,4 +1,4 @@
-import ShieldAlert from "lucide-react-native/icons/shield-alert"
+import EyeOff from "lucide-react-native/icons/eye-off"
 import type { ReactElement } from "react"
 import { useController, useWatch } from "react-hook-form"
 import { View } from "react-native"
@@ -23,8 +23,9 @@ export function SettingsTab({ control, hasSavedPassword }: SettingsTabProps): Re
         <ListGroup>
           <PasswordRow control={control} name="password" hasSavedPassword={hasSavedPassword} />
           <SwitchRow
-            icon={ShieldAlert}
-            label="Sensitive content warning"
+            icon={EyeOff}
+            label="Sensitive content"
+            description="Visitors see a warning first."
             value={sensitive.value}
             onValueChange={sensitive.onChange}
           />
