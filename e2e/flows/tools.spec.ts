@@ -4,7 +4,7 @@ import { expect, openApp, openTab, pressButton, test } from "../support/fixtures
 import { getApiUrl } from "../support/server"
 import { openGuestHub, openTool, runExample, runWithText } from "../support/tools"
 
-/** Part of what Copy gives after each tool has run its example. */
+/** Part of what Copy gives for each example. The QR reader takes a scan, in tool-screen.test.tsx. */
 const EXPECTED_OUTPUTS: Record<Exclude<ToolId, "qr-reader">, RegExp> = {
   dns: /93\.184\.215\.14/,
   ip: /93\.184\.215\./,

@@ -1,3 +1,5 @@
+import { screen, userEvent } from "@testing-library/react-native"
+
 import { getTool, type ToolId } from "@/lib/tools/registry"
 
 import {
@@ -17,8 +19,7 @@ export async function openHub(): Promise<TestContext> {
 }
 
 export async function pressTool(toolId: ToolId): Promise<void> {
-  const { name, description } = getTool(toolId)
-  await pressButton(`${name} ${description}`)
+  await userEvent.press(await screen.findByText(getTool(toolId).description))
 }
 
 export async function openTool(toolId: ToolId): Promise<TestContext> {

@@ -139,6 +139,16 @@ describe("history", () => {
     expect(await listHistoryKeys(services.storage)).toEqual([])
   })
 
+  test("the QR reader's tool lists what its reader scanned", async () => {
+    const { services } = await openTool("qr-reader")
+    await pressButton("Scan a code")
+    await waitFor(() => expect(services.camera.viewfinder).not.toBeNull())
+    act(() => services.camera.viewfinder!.onScan("https://example.org/menu"))
+    await pressButton(/^(Back|Close)$/)
+
+    expect(await screen.findByRole("button", { name: /example\.org\/menu/ })).toBeOnTheScreen()
+  })
+
   test("a generated password never enters it", async () => {
     const { services } = await openTool("password")
     await pressButton("Run")

@@ -20,7 +20,7 @@ export const CODE_TOOLS = [
     category: "code",
     synonyms: "beautifier formatter pretty print lint",
     fields: {
-      text: defineText("JSON", "code", { maxBytes: MEGABYTE }),
+      text: defineText("JSON", "code", { maxBytes: 500 * KILOBYTE }),
       indentation: defineChoice("Indent", {
         two: "2 spaces",
         four: "4 spaces",
@@ -51,7 +51,7 @@ export const CODE_TOOLS = [
     description: "Strip spaces and comments",
     category: "code",
     synonyms: "minify compress shrink",
-    fields: { text: defineText("HTML", "code", { maxBytes: 500 * KILOBYTE }) },
+    fields: { text: defineText("HTML", "code", { maxBytes: 250 * KILOBYTE }) },
     examples: [
       { text: "<ul>\n  <!-- Menu -->\n  <li>Green <b>tea</b></li>\n  <li>Cake</li>\n</ul>" },
     ],
@@ -63,7 +63,7 @@ export const CODE_TOOLS = [
     description: "Make a stylesheet smaller",
     category: "code",
     synonyms: "minify compress shrink",
-    fields: { text: defineText("CSS", "code", { maxBytes: 500 * KILOBYTE }) },
+    fields: { text: defineText("CSS", "code", { maxBytes: 250 * KILOBYTE }) },
     examples: [{ text: "/* Buttons */\n.button {\n  color: white;\n  padding: 8px 16px;\n}" }],
     run: (values) => loadCss().minifyCss(values),
   }),
@@ -87,7 +87,7 @@ export const CODE_TOOLS = [
     category: "code",
     synonyms: "beautifier pretty print database postgres mysql",
     fields: {
-      text: defineText("SQL", "code", { maxBytes: 20 * KILOBYTE }),
+      text: defineText("SQL", "code", { maxBytes: 10 * KILOBYTE }),
       dialect: defineChoice("Dialect", {
         sql: "Standard",
         postgresql: "PostgreSQL",
@@ -108,7 +108,7 @@ export const CODE_TOOLS = [
     description: "Characters, words and lines",
     category: "code",
     synonyms: "length letters bytes reading time",
-    fields: { text: defineText("Text", "prose", { maxBytes: MEGABYTE }) },
+    fields: { text: defineText("Text", "prose", { maxBytes: 250 * KILOBYTE }) },
     examples: [{ text: "Meet us at the café 👩‍👩‍👧\nEveryone is welcome." }],
     run: (values) => loadPlainText().countCharacters(values),
   }),

@@ -1,4 +1,4 @@
-import { defineChoice, defineSwitch, defineText, MEGABYTE } from "../fields"
+import { defineChoice, defineSwitch, defineText, KILOBYTE, MEGABYTE } from "../fields"
 import {
   loadBase64Image,
   loadByteEncodings,
@@ -151,7 +151,7 @@ export const ENCODING_TOOLS = [
     category: "encoding",
     synonyms: "uppercase lowercase capitalise capitalize title snake kebab",
     fields: {
-      text: defineText("Text", "prose", { maxBytes: MEGABYTE }),
+      text: defineText("Text", "prose", { maxBytes: 250 * KILOBYTE }),
       textCase: defineChoice("Change to", {
         upper: "UPPER CASE",
         lower: "lower case",

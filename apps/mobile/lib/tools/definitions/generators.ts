@@ -118,7 +118,7 @@ export const GENERATOR_TOOLS = [
     fields: {
       mode: defineChoice("Action", { hash: "Hash", verify: "Check" }),
       password: defineText("Password", "secret", { maxBytes: 72, hint: "Up to 72 bytes" }),
-      cost: defineNumber("Cost", { min: 4, max: 14, defaultValue: 10, mode: "hash" }),
+      cost: defineNumber("Cost", { min: 4, max: 12, defaultValue: 10, mode: "hash" }),
       hash: defineText("Bcrypt hash", "word", { placeholder: "$2b$10$…", mode: "verify" }),
     },
     examples: [

@@ -6,7 +6,8 @@ const SALT_BYTE_COUNT = 16
 /** "$2b$10$" and 22 characters of salt. */
 const SALT_LENGTH = 29
 const MIN_COST = 4
-const MAX_COST = 14
+// Each step doubles the time, and 12 takes several seconds on Hermes.
+const MAX_COST = 12
 const HASH_PATTERN = /^\$2[aby]\$(\d\d)\$[./A-Za-z\d]{53}$/
 
 const bcrypt = loadBcryptjs()

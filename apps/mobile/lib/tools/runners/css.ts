@@ -6,7 +6,7 @@ import { createMinifiedResult } from "./minified-result"
 
 // Strings and escapes (group 1) are matched so that the whitespace in them is kept.
 const WHITESPACE_PATTERN =
-  /("(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])*'|\\[\da-f]{1,6}\s?|\\.)|[ \t\r\n\f]+,?[ \t\r\n\f]*|,[ \t\r\n\f]+/gis
+  /("[^"\\]*(?:\\.[^"\\]*)*"|'[^'\\]*(?:\\.[^'\\]*)*'|\\[\da-f]{1,6}\s?|\\.)|[ \t\r\n\f]+,?[ \t\r\n\f]*|,[ \t\r\n\f]+/gis
 
 /** Removes comments and whitespace only. No rule is merged, reordered or rewritten. */
 export function minifyCss({ text }: { text: string }): ToolResult {
