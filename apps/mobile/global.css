@@ -42,6 +42,7 @@
       --color-surface: #f5f5f6;
       --color-surface-raised: #ebebed;
       --color-border: #e6e6e9;
+      --color-switch-off: #c2c2c8;
       --color-foreground: #141416;
       --color-muted-foreground: #67676f;
       --color-primary: #141416;
@@ -63,6 +64,7 @@
       --color-surface: #1c1c1e;
       --color-surface-raised: #2a2a2d;
       --color-border: #2c2c30;
+      --color-switch-off: #4a4a50;
       --color-foreground: #fafafa;
       --color-muted-foreground: #9c9ca4;
       --color-primary: #f5f5f5;

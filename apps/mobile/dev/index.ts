@@ -1,4 +1,5 @@
 // The browser preview. `?api=fake` uses the in-memory API, and `?api=<url>` another server.
+import "./preview.css"
 import axios, { type AxiosInstance } from "axios"
 import { registerRootComponent } from "expo"
 import { createElement } from "react"

@@ -15,6 +15,7 @@ const COLOR_CLASS_NAMES = {
   warning: "text-warning",
   destructive: "text-destructive",
   switch: "text-switch",
+  "switch-off": "text-switch-off",
   white: "text-white",
 }
 

@@ -139,7 +139,7 @@ type SwitchRowProps = Pick<ListRowProps, "label" | "description" | "icon" | "dis
 
 export function SwitchRow({ value, onValueChange, ...row }: SwitchRowProps): ReactElement {
   const { haptics } = useServices()
-  const trackColor = { true: useThemeColor("switch"), false: useThemeColor("muted-foreground") }
+  const trackColor = { true: useThemeColor("switch"), false: useThemeColor("switch-off") }
   const thumbColor = useThemeColor("white")
   return (
     <ListRow
