@@ -80,7 +80,7 @@ async function readStoredSession({ secureStorage }: Services): Promise<Session |
   return value ? JSON.parse(value) : null
 }
 
-/** Removes the token, the cached queries, and every stored value whose key starts with "user:". */
+/** Removes the token, the cached queries and files, and every stored value whose key starts with "user:". */
 async function clearUserData(services: Services, queryClient: QueryClient): Promise<void> {
   const { storage, secureStorage } = services
   queryClient.clear()
@@ -92,4 +92,5 @@ async function clearUserData(services: Services, queryClient: QueryClient): Prom
     }
     await storage.removeItem(key)
   }
+  await services.clearFileCache()
 }

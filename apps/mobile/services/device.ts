@@ -6,6 +6,7 @@ import { camera } from "./camera"
 import { clipboard } from "./clipboard"
 import { DateTimePicker } from "./date-time-picker"
 import { documentPicker } from "./document-picker"
+import { clearFileCache } from "./file-cache"
 import { haptics } from "./haptics"
 import { createHttpClient } from "./http-client"
 import { imaging } from "./imaging"
@@ -40,6 +41,7 @@ export function createDeviceServices(): Services {
     printer,
     realtime,
     speech,
+    clearFileCache,
     splashScreen: { hide: SplashScreen.hide },
     // expo-crypto's getRandomBytes falls back to Math.random under a remote debugger.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),

@@ -37,6 +37,8 @@ export type Services = {
   printer: Printer
   realtime: Realtime
   speech: Speech
+  /** Deletes the exported, picked and downloaded files that the device has cached. */
+  clearFileCache: () => Promise<void>
   splashScreen: { hide: () => void }
   /** Cryptographically secure. */
   getRandomBytes: (byteCount: number) => Uint8Array

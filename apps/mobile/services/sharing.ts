@@ -2,6 +2,8 @@ import { File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
 
+export const SHARED_DIRECTORY_NAME = "Shared"
+
 export type FileContents = { name: string; mimeType: string; contents: string | Uint8Array }
 
 export type Sharing = {
@@ -10,8 +12,8 @@ export type Sharing = {
 }
 
 export function writeCacheFile({ name, contents }: FileContents): File {
-  const file = new File(Paths.cache, name)
-  file.create({ overwrite: true })
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, name)
+  file.create({ overwrite: true, intermediates: true })
   file.write(contents)
   return file
 }

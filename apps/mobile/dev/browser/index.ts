@@ -41,6 +41,7 @@ export function createBrowserServices(httpClient: AxiosInstance): Services {
     printer: browserPrinter,
     realtime,
     speech: browserSpeech,
+    clearFileCache: async () => {},
     splashScreen: { hide: () => {} },
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     DateTimePicker: BrowserDateTimePicker,

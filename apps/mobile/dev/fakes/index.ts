@@ -40,6 +40,7 @@ export function createFakeServices(httpClient: AxiosInstance) {
     printer: createFakePrinter(),
     realtime: createFakeRealtime(),
     speech: createFakeSpeech(),
+    clearFileCache: async () => {},
     splashScreen: { hide: () => {} },
     getRandomBytes: (byteCount: number) => crypto.getRandomValues(new Uint8Array(byteCount)),
     DateTimePicker: FakeDateTimePicker,
