@@ -1,3 +1,5 @@
+import type { Route } from "@playwright/test"
+
 import { expect, openApp, pressButton, test } from "../support/fixtures"
 import { chooseCsvFile, openImportExport } from "../support/link-transfer"
 import { captureScreen } from "../support/screenshots"
@@ -28,13 +30,11 @@ test("import preview, progress and report", async ({ page, account }) => {
   await expect(page.getByLabel("To import: 1202")).toBeVisible()
   await captureScreen(page, "import-preview")
 
-  const response = Promise.withResolvers<void>()
-  await page.route(IMPORT_URL_PATTERN, (route) =>
-    response.promise.then(() => route.fulfill({ status: 503, json: { code: "unavailable" } })),
-  )
+  const heldRoutes: Route[] = []
+  await page.route(IMPORT_URL_PATTERN, (route) => heldRoutes.push(route))
   await pressButton(page, "Import 1,202 links")
   await captureScreen(page, "import-saving")
-  response.resolve()
+  await heldRoutes[0]!.fulfill({ status: 503, json: { code: "unavailable" } })
   await expect(page.getByRole("alert")).toBeVisible()
   await captureScreen(page, "import-failed")
 

@@ -58,7 +58,7 @@ export function ImportReportList({
         <View className="gap-2 px-4">
           <FileCard
             name={fileName}
-            caption={`${rowCount} · ${isSaved ? "Done" : "Not saved yet"}`}
+            caption={`${rowCount} · ${isSaved ? "Done" : "Not saved"}`}
             onRemove={onRemoveFile}
           >
             <View className="flex-row flex-wrap justify-between gap-3 border-t border-border pt-3">

@@ -35,7 +35,7 @@ export function ImportRowSummary({ row, isSaved }: ImportRowSummaryProps): React
         </Text>
         <Badge label={isCreated && isSaved ? "Imported" : label} tone={tone} />
       </View>
-      <Text variant="caption" numberOfLines={1} className="tabular-nums">
+      <Text variant="caption" numberOfLines={1}>
         {location.filter(Boolean).join(" · ")}
       </Text>
       {row.message ? (

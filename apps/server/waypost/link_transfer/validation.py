@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from functools import cache, partial
 from types import SimpleNamespace
-from typing import Any, cast
+from typing import Any
 
 from pydantic import ValidationError
 
@@ -13,7 +13,6 @@ from waypost.link_transfer import cells
 from waypost.link_transfer.reading import SheetRow
 from waypost.link_transfer.schemas import ImportStatus
 from waypost.links.editing import find_field_errors
-from waypost.links.models import Link
 from waypost.links.schemas import LinkCreate
 from waypost.runtime import get_current_time
 
@@ -120,9 +119,8 @@ def _validate_link(values: dict[str, Any]) -> dict[str, Any]:
         problem = GENERIC_PROBLEMS.get(detail["type"], detail["msg"])
         raise InvalidCellError(str(detail["loc"][0]), problem) from None
     fields = body.model_dump(exclude={"password"})
-    # Constructing a `Link` for each row would double the time of an import.
     link = SimpleNamespace(**{**fields, "rules": body.rules or []})
-    for path, problems in find_field_errors(cast(Link, link)).items():
+    for path, problems in find_field_errors(link).items():
         raise InvalidCellError(path.partition(".")[0], problems[0])
     return fields
 

@@ -1,18 +1,39 @@
 """Creating and changing links."""
 
-from typing import Any
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any, Protocol
 from urllib.parse import urlsplit
 from uuid import UUID
 
 from waypost.errors import FieldErrors, InvalidFieldsError
 from waypost.extensions import db
 from waypost.links.models import Link, TargetRule
-from waypost.links.schemas import LinkCreate, LinkDuplication, LinkResponse, LinkUpdate
+from waypost.links.schemas import LinkCreate, LinkDuplication, LinkResponse, LinkUpdate, Rule
 from waypost.runtime import get_runtime
 from waypost.slugs.rules import parse_slug_path
 from waypost.slugs.targets import add_target, assign_fields, commit_target_update
 
 DUPLICATED_FIELDS = set(LinkCreate.model_fields) - {"slug", "password"}
+
+
+class LinkValues(Protocol):
+    """What `find_field_errors` reads, so that an import need not construct a `Link` per row."""
+
+    @property
+    def slug(self) -> str | None: ...
+    @property
+    def destination_url(self) -> str: ...
+    @property
+    def fallback_url(self) -> str | None: ...
+    @property
+    def start_at(self) -> datetime | None: ...
+    @property
+    def end_at(self) -> datetime | None: ...
+    @property
+    def rules(self) -> Sequence[Rule | TargetRule]: ...
+    @property
+    def rotation(self) -> Sequence[dict[str, Any]]: ...
 
 
 def create_link(owner_id: UUID, body: LinkCreate) -> Link:
@@ -36,12 +57,12 @@ def update_link(link: Link, body: LinkUpdate) -> Link:
     return link
 
 
-def find_field_errors(link: Link) -> FieldErrors:
+def find_field_errors(link: LinkValues) -> FieldErrors:
     """Check the rules that span several fields."""
     field_errors = {
         path: ["This address leads back to the link itself"]
         for path, url in _get_urls_by_field_path(link).items()
-        if url and link.slug and _get_short_url_slug(url) == link.slug
+        if url and link.slug and link.slug in url.lower() and _get_short_url_slug(url) == link.slug
     }
     if link.start_at and link.end_at and link.start_at >= link.end_at:
         field_errors["end_at"] = ["Choose an end that is after the start"]
@@ -64,7 +85,7 @@ def _apply_fields(link: Link, fields: dict[str, Any]) -> None:
         raise InvalidFieldsError(field_errors)
 
 
-def _get_urls_by_field_path(link: Link) -> dict[str, str | None]:
+def _get_urls_by_field_path(link: LinkValues) -> dict[str, str | None]:
     return {
         "destination_url": link.destination_url,
         "fallback_url": link.fallback_url,
