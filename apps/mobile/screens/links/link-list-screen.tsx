@@ -3,7 +3,7 @@ import ArrowUpDown from "lucide-react-native/icons/arrow-up-down"
 import Link2 from "lucide-react-native/icons/link-2"
 import Plus from "lucide-react-native/icons/plus"
 import SearchX from "lucide-react-native/icons/search-x"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 
 import { DeleteLinkDialog } from "@/components/links/delete-link-dialog"
 import { LinkFilterBar } from "@/components/links/link-filter-bar"
@@ -43,6 +43,20 @@ export function LinkListScreen(): ReactElement {
   const changeFilters = (changes: LinkFilters) =>
     setFilters((previous) => ({ ...previous, ...changes }))
   const openEditor = () => navigation.navigate("LinkEditor")
+  const renderRow = useCallback(
+    (link: Link) => (
+      <SwipeableRow
+        id={link.id}
+        onPress={() => navigation.navigate("LinkDetail", { linkId: link.id })}
+        onDelete={() =>
+          isOnline ? setLinkToDelete(link) : showError("You’re offline. Reconnect to delete.")
+        }
+      >
+        <LinkSummary link={link} />
+      </SwipeableRow>
+    ),
+    [navigation, isOnline, showError],
+  )
 
   return (
     <Screen
@@ -64,17 +78,7 @@ export function LinkListScreen(): ReactElement {
         // A new key returns the list to its top.
         key={JSON.stringify(filters)}
         query={links}
-        renderItem={(link) => (
-          <SwipeableRow
-            id={link.id}
-            onPress={() => navigation.navigate("LinkDetail", { linkId: link.id })}
-            onDelete={() =>
-              isOnline ? setLinkToDelete(link) : showError("You’re offline. Reconnect to delete.")
-            }
-          >
-            <LinkSummary link={link} />
-          </SwipeableRow>
-        )}
+        renderItem={renderRow}
         emptyState={
           hasNoLinks ? (
             <EmptyState

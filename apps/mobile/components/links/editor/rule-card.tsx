@@ -46,7 +46,7 @@ export function RuleCard({
           onPress={onEditCondition}
         >
           <Icon icon={RULE_KINDS[condition.kind].icon} size={18} color="accent" />
-          <Text className="shrink font-semibold">{describeCondition(condition)}</Text>
+          <Text className="flex-1 py-1.5 font-semibold">{describeCondition(condition)}</Text>
         </Pressable>
         {index > 0 && (
           <IconButton
