@@ -9,7 +9,6 @@ const ES_MODULE_PACKAGES = [
   "uniwind",
   "simple-icons",
   "lucide",
-  "change-case",
   "crypto-es",
   "entities",
   "jsonc-parser",

@@ -43,4 +43,12 @@ if os.environ.get("TEST_LOGIN") == "1":
     app.register_blueprint(test_login.blueprint)
 
 # The browser preview runs on another origin than the API.
-CORS(app, origins=[r"http://(localhost|127\.0\.0\.1):\d+$"], expose_headers=["Retry-After"])
+CORS(
+    app,
+    resources={
+        # A view capture reads cached images, so media must always have the header.
+        r"/app/media/*": {"origins": "*", "send_wildcard": True},
+        r"/*": {"origins": [r"http://(localhost|127\.0\.0\.1):\d+$"]},
+    },
+    expose_headers=["Retry-After"],
+)
