@@ -1,6 +1,6 @@
 // Exports the iOS and Android bundles, and fails if either contains a module from dev/.
 import { execFileSync } from "node:child_process"
-import { readdirSync, readFileSync, rmSync } from "node:fs"
+import { readdirSync, readFileSync, rmSync, statSync } from "node:fs"
 import path from "node:path"
 
 const outputDirectory = path.resolve("apps/mobile/dist")
@@ -24,5 +24,9 @@ for (const sourceMapPath of sourceMapPaths) {
   )
   const devSources = sources.filter((source) => source.includes("apps/mobile/dev/"))
   if (devSources.length > 0) throw new Error(`${sourceMapPath} contains ${devSources.join(", ")}`)
-  console.log(`${sourceMapPath}: ${sources.length} modules, none from dev/`)
+  const { size } = statSync(path.join(outputDirectory, sourceMapPath.replace(/\.map$/, "")))
+  const megabytes = (size / 1e6).toFixed(1)
+  console.log(
+    `${path.dirname(sourceMapPath)}: ${megabytes} MB, ${sources.length} modules, none from dev/`,
+  )
 }
