@@ -1,4 +1,3 @@
-import type { UseMutationResult } from "@tanstack/react-query"
 import Power from "lucide-react-native/icons/power"
 import type { ReactElement } from "react"
 
@@ -9,10 +8,15 @@ import { useToast } from "@/hooks/use-toast"
 type EnabledSwitchProps = {
   noun: "Link" | "Page"
   target: { id: string; enabled: boolean }
-  update: Pick<
-    UseMutationResult<unknown, Error, { id: string; enabled: boolean }>,
-    "isPending" | "mutate"
-  > & { variables?: { enabled?: boolean } }
+  /** The mutation that updates `target`. */
+  update: {
+    isPending: boolean
+    variables?: { enabled?: boolean }
+    mutate: (
+      variables: { id: string; enabled: boolean },
+      callbacks: { onSuccess: () => void; onError: (error: Error) => void },
+    ) => void
+  }
 }
 
 /** A `ListGroup` row that switches a link or page on or off at once. */
