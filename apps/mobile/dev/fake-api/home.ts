@@ -1,4 +1,5 @@
 import { buildReport } from "./analytics"
+import { serializeLink } from "./links"
 import { defineRoute, listOwnedRecords } from "./route"
 
 const TOP_LINK_COUNT = 5
@@ -14,9 +15,9 @@ export const homeRoutes = [
       qr_code_count: listOwnedRecords(state.qrCodes, ownerId).length,
       week: { total_count, previous_total_count, daily_counts },
       top_links: links
-        .map(({ data }) => ({
-          link: data,
-          visit_count: buildReport(state, ownerId, { target: data.id, tz }).total_count,
+        .map((record) => ({
+          link: serializeLink(state, record),
+          visit_count: buildReport(state, ownerId, { target: record.data.id, tz }).total_count,
         }))
         .filter((topLink) => topLink.visit_count > 0)
         .sort((first, second) => second.visit_count - first.visit_count)
