@@ -5,21 +5,20 @@ import Forward from "lucide-react-native/icons/forward"
 import Gauge from "lucide-react-native/icons/gauge"
 import Import from "lucide-react-native/icons/import"
 import Lock from "lucide-react-native/icons/lock"
-import Power from "lucide-react-native/icons/power"
 import Tag from "lucide-react-native/icons/tag"
 import type { ReactElement } from "react"
 
-import { ListGroup, ListRow, SwitchRow } from "@/components/ui/list"
-import { useIsOnline } from "@/hooks/use-connectivity"
+import { EnabledSwitch } from "@/components/targets/enabled-switch"
+import { ListGroup, ListRow } from "@/components/ui/list"
 import { type Link, useUpdateLink } from "@/hooks/use-links"
-import { useToast } from "@/hooks/use-toast"
 import { formatCount, formatDateTime, formatQuantity } from "@/lib/format"
 
 /** The on/off switch, and the options that are set on a link. */
 export function LinkSettings({ link }: { link: Link }): ReactElement {
+  const updateLink = useUpdateLink()
   return (
     <ListGroup>
-      <EnabledSwitch link={link} />
+      <EnabledSwitch noun="Link" target={link} update={updateLink} />
       {link.start_at !== null && (
         <ListRow
           icon={CalendarCheck}
@@ -51,31 +50,5 @@ export function LinkSettings({ link }: { link: Link }): ReactElement {
         />
       )}
     </ListGroup>
-  )
-}
-
-function EnabledSwitch({ link }: { link: Link }): ReactElement {
-  const isOnline = useIsOnline()
-  const { showSuccess, showError } = useToast()
-  const updateLink = useUpdateLink()
-  const isEnabled = updateLink.isPending ? updateLink.variables.enabled === true : link.enabled
-  const offText = isEnabled ? undefined : "Visitors see “Link not found”."
-  return (
-    <SwitchRow
-      icon={Power}
-      label={isEnabled ? "Link is on" : "Link is off"}
-      description={isOnline ? offText : "Reconnect to change this."}
-      value={isEnabled}
-      disabled={!isOnline || updateLink.isPending}
-      onValueChange={(enabled) =>
-        updateLink.mutate(
-          { id: link.id, enabled },
-          {
-            onSuccess: () => showSuccess(enabled ? "Link switched on" : "Link switched off"),
-            onError: showError,
-          },
-        )
-      }
-    />
   )
 }
