@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { createTestContext, pressButton, renderApp, type TestContext } from "@/testing/render-app"
 
@@ -8,8 +8,9 @@ async function openScreen(): Promise<TestContext> {
   const context = await createTestContext()
   context.services.documentPicker.nextDocument = CSV_FILE
   renderApp(context)
-  await pressButton("Open menu")
-  await pressButton("Import and export")
+  // The drawer reveals its content through animated props, which Jest does not apply.
+  fireEvent.press(await screen.findByText("Import and export", { includeHiddenElements: true }))
+  await screen.findByText("Bring your links in")
   return context
 }
 
