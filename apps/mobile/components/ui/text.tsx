@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from "class-variance-authority"
 import type { ReactElement } from "react"
-import { Text as NativeText, type TextProps } from "react-native"
+import { Text as NativeText, type TextProps, type TextStyle } from "react-native"
 
 import { mergeClassNames } from "@/lib/class-names"
 
@@ -20,10 +20,20 @@ const textVariants = cva("text-foreground", {
   defaultVariants: { variant: "body" },
 })
 
+// Ligatures would redraw sequences such as "://" and "!=" in passwords and addresses.
+const CODE_STYLE: TextStyle = { fontVariant: ["no-contextual"] }
+
 export function Text({
   variant,
   className,
+  style,
   ...props
 }: TextProps & VariantProps<typeof textVariants>): ReactElement {
-  return <NativeText className={mergeClassNames(textVariants({ variant }), className)} {...props} />
+  return (
+    <NativeText
+      className={mergeClassNames(textVariants({ variant }), className)}
+      style={[variant === "code" && CODE_STYLE, style]}
+      {...props}
+    />
+  )
 }
