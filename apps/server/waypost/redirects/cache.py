@@ -11,7 +11,7 @@ from collections.abc import Callable, Sequence
 from contextlib import suppress
 
 import msgspec
-from redis import Redis, RedisError
+from redis import RedisError
 
 from waypost.direct_redis import DirectRedis
 from waypost.extensions import db
@@ -38,14 +38,16 @@ def get_cached_snapshot(redis: DirectRedis, slug: str) -> Snapshot | None:
     return _decoder.decode(value) if value else None
 
 
-def fill_cache(redis: Redis, slug: str, load: Callable[[], Snapshot | None]) -> Snapshot | None:
+def fill_cache(
+    redis: DirectRedis, slug: str, load: Callable[[], Snapshot | None]
+) -> Snapshot | None:
     """Call `load` and cache its result. Unknown slugs are not cached, which bounds the cache."""
     started_at = time.monotonic()
     snapshot = load()
     if snapshot and time.monotonic() - started_at < MAX_FILL_DELAY_SECONDS:
         with suppress(RedisError):
             value = msgspec.json.encode(snapshot)
-            redis.set(KEY_PREFIX + slug, value, nx=True, ex=SNAPSHOT_TTL_SECONDS)
+            redis.execute_command("SET", KEY_PREFIX + slug, value, "NX", "EX", SNAPSHOT_TTL_SECONDS)
     return snapshot
 
 

@@ -25,7 +25,7 @@ def find_snapshot(runtime: Runtime, slug: str) -> Snapshot | None:
             return load_snapshot(connection, slug)
 
     return get_cached_snapshot(runtime.direct_redis, slug) or fill_cache(
-        runtime.redis, slug, load_from_database
+        runtime.direct_redis, slug, load_from_database
     )
 
 
