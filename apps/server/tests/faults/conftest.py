@@ -8,7 +8,16 @@ pytest.register_assert_rewrite("tests.faults.invariants")
 
 
 @pytest.fixture(scope="package")
-def shared_deployment():
+def bytecode_cache(tmp_path_factory):
+    """Compiling the dependencies is most of a process's start-up, so do it once."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.delenv("PYTHONDONTWRITEBYTECODE", raising=False)
+        monkeypatch.setenv("PYTHONPYCACHEPREFIX", str(tmp_path_factory.mktemp("bytecode")))
+        yield
+
+
+@pytest.fixture(scope="package")
+def shared_deployment(bytecode_cache):
     with start_local_cluster() as cluster:
         deployment = Deployment(cluster)
         yield deployment
