@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus"
 import QrCodeIcon from "lucide-react-native/icons/qr-code"
 import ScanLine from "lucide-react-native/icons/scan-line"
 import SearchX from "lucide-react-native/icons/search-x"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useCallback, useState } from "react"
 import { View } from "react-native"
 
 import { QrSummary } from "@/components/qr-codes/qr-summary"
@@ -14,18 +14,35 @@ import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { SearchField } from "@/components/ui/search-field"
 import { SwipeableRow } from "@/components/ui/swipeable-row"
+import { useIsOnline } from "@/hooks/use-connectivity"
 import { useDeleteQrCode, useQrCodes } from "@/hooks/use-qr-codes"
 import { useToast } from "@/hooks/use-toast"
 import type { QrCode } from "@/lib/qr/qr-code"
 
 export function QrListScreen(): ReactElement {
   const navigation = useNavigation()
+  const isOnline = useIsOnline()
+  const { showError } = useToast()
   const [search, setSearch] = useState("")
   const [qrCodeToDelete, setQrCodeToDelete] = useState<QrCode | null>(null)
   const qrCodes = useQrCodes(search)
   const hasNoCodes =
     search === "" && !qrCodes.isPlaceholderData && qrCodes.data?.pages[0]?.items.length === 0
   const openEditor = () => navigation.navigate("QrEditor")
+  const renderRow = useCallback(
+    (qrCode: QrCode) => (
+      <SwipeableRow
+        id={qrCode.id}
+        onPress={() => navigation.navigate("QrEditor", { qrCodeId: qrCode.id })}
+        onDelete={() =>
+          isOnline ? setQrCodeToDelete(qrCode) : showError("You’re offline. Reconnect to delete.")
+        }
+      >
+        <QrSummary qrCode={qrCode} />
+      </SwipeableRow>
+    ),
+    [isOnline, navigation, showError],
+  )
 
   return (
     <Screen
@@ -46,15 +63,7 @@ export function QrListScreen(): ReactElement {
       )}
       <PagedList
         query={qrCodes}
-        renderItem={(qrCode) => (
-          <SwipeableRow
-            id={qrCode.id}
-            onPress={() => navigation.navigate("QrEditor", { qrCodeId: qrCode.id })}
-            onDelete={() => setQrCodeToDelete(qrCode)}
-          >
-            <QrSummary qrCode={qrCode} />
-          </SwipeableRow>
-        )}
+        renderItem={renderRow}
         emptyState={
           hasNoCodes ? (
             <EmptyState
