@@ -23,6 +23,9 @@ new MutationObserver(renameGradients).observe(document.body, {
   attributeFilter: ["stroke"],
 })
 
+// The capture finds a font's baseline with an image in the body, which Tailwind makes a block.
+document.head.insertAdjacentHTML("beforeend", "<style>body > div > img { display: inline }</style>")
+
 export const browserImaging: Imaging = {
   captureView: async (view) => readBytes(await captureRef(view, { result: "data-uri" })),
   resizeToPng: async (uri, size) => readBytes(await saveResizedPng(uri, size)),
