@@ -58,7 +58,7 @@ export function OfflineStatus(): ReactElement {
     <EmptyState
       icon={CloudOff}
       title="Needs a connection"
-      message="This tool asks the internet. Run it when you’re back online."
+      message="This tool looks things up online. Run it when you’re connected again."
     />
   )
 }

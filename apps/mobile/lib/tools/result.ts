@@ -63,8 +63,9 @@ export function convertReport({
   images,
   note,
 }: Schemas["ToolReport"]): ToolResult {
-  // An untitled first section shares the summary's card.
-  const leadingSection = sections[0]?.title === null ? sections[0] : undefined
+  // An untitled first section shares the summary's card, unless images come between them.
+  const leadingSection =
+    images.length === 0 && sections[0]?.title === null ? sections[0] : undefined
   const result = createTableResult([
     { kind: "table", summary, rows: leadingSection?.rows ?? [] },
     ...images.map(({ label, width, height, data_url }): ResultBlock => ({
@@ -77,5 +78,5 @@ export function convertReport({
       .map(({ title, rows }): ResultBlock => ({ kind: "table", title: title ?? undefined, rows })),
     ...createNotes(note),
   ])
-  return images.length > 0 ? { ...result, text: images.map(({ url }) => url).join("\n") } : result
+  return { ...result, text: images[0]?.url ?? result.text }
 }

@@ -22,8 +22,8 @@ export const CODE_TOOLS = [
     fields: {
       text: defineText("JSON", "code", { maxBytes: 500 * KILOBYTE }),
       indentation: defineChoice("Indent", {
-        two: "2 spaces",
-        four: "4 spaces",
+        two: "2",
+        four: "4",
         tab: "Tab",
         none: "Minify",
       }),

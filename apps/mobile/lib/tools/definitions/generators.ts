@@ -103,7 +103,7 @@ export const GENERATOR_TOOLS = [
       hasUppercase: defineSwitch("Capital letters", true),
       hasDigits: defineSwitch("Numbers", true),
       hasSymbols: defineSwitch("Symbols", true),
-      avoidsAmbiguous: defineSwitch("Leave out look-alikes (O, 0, l, 1)", false),
+      avoidsAmbiguous: defineSwitch("Skip O, 0, l and the like", false),
     },
     examples: [{ length: 16, hasLowercase: true, hasSymbols: false, avoidsAmbiguous: true }],
     run: (values, context) => loadPassword().generatePassword(values, context),
