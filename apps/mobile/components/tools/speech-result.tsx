@@ -17,11 +17,12 @@ export function SpeechResult({ text, voice, rate }: SpeechResultProps): ReactEle
   const button = isSpeaking
     ? { label: "Stop", icon: Square, onPress: stop }
     : { label: "Play", icon: Play, onPress: play }
+  const idleLabel = hasFailed ? "Couldn’t play" : "Ready to play"
   return (
     <ListGroup>
       <ListRow
-        label={isSpeaking ? "Speaking…" : "Ready to play"}
-        error={hasFailed ? "That voice isn’t available. Try another." : undefined}
+        label={isSpeaking ? "Speaking…" : idleLabel}
+        error={hasFailed ? "Try another voice." : undefined}
         leading={<IconTile icon={Volume2} />}
         trailing={<Button {...button} variant="raised" size="small" />}
       />
