@@ -2,7 +2,6 @@
 // `require` because Metro serves an `import()` over the network in development, which fails offline.
 export const loadBase64Image = (): typeof import("./runners/base64-image") =>
   require("./runners/base64-image")
-export const loadBcrypt = (): typeof import("./runners/bcrypt") => require("./runners/bcrypt")
 export const loadByteEncodings = (): typeof import("./runners/byte-encodings") =>
   require("./runners/byte-encodings")
 export const loadColor = (): typeof import("./runners/color") => require("./runners/color")
@@ -35,3 +34,17 @@ export const loadUrlParser = (): typeof import("./runners/url-parser") =>
 export const loadUserAgent = (): typeof import("./runners/user-agent") =>
   require("./runners/user-agent")
 export const loadUuid = (): typeof import("./runners/uuid") => require("./runners/uuid")
+
+/**
+ * bcryptjs captures `setImmediate` when it is evaluated, and calls it between slices of work. React
+ * Native's is a microtask, which lets no frame or touch through, so bcryptjs is given a timer.
+ */
+export function loadBcrypt(): typeof import("./runners/bcrypt") {
+  const originalSetImmediate = Reflect.get(globalThis, "setImmediate")
+  Reflect.set(globalThis, "setImmediate", (callback: () => void) => setTimeout(callback))
+  try {
+    return require("./runners/bcrypt")
+  } finally {
+    Reflect.set(globalThis, "setImmediate", originalSetImmediate)
+  }
+}

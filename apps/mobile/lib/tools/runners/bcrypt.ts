@@ -1,3 +1,5 @@
+import bcrypt from "bcryptjs"
+
 import { InputError } from "../input-error"
 import { createTableResult, createTextResult, type Summary, type ToolResult } from "../result"
 import type { ToolContext } from "../tool"
@@ -10,13 +12,14 @@ const MIN_COST = 4
 const MAX_COST = 12
 const HASH_PATTERN = /^\$2[aby]\$(\d\d)\$[./A-Za-z\d]{53}$/
 
-const bcrypt = loadBcryptjs()
+// Read here so that bcryptjs is evaluated with this module, inside `loadBcrypt`.
+const { encodeBase64, hash: hashWithCallback } = bcrypt
 
 export async function hashPassword(
   { password, cost }: { password: string; cost: number },
   context: ToolContext,
 ): Promise<ToolResult> {
-  const saltDigits = bcrypt.encodeBase64(context.getRandomBytes(SALT_BYTE_COUNT), SALT_BYTE_COUNT)
+  const saltDigits = encodeBase64(context.getRandomBytes(SALT_BYTE_COUNT), SALT_BYTE_COUNT)
   const salt = `$2b$${String(cost).padStart(2, "0")}$${saltDigits}`
   return createTextResult("code", await computeHash(password, salt, context))
 }
@@ -44,25 +47,11 @@ export async function verifyPassword(
 
 function computeHash(password: string, salt: string, context: ToolContext): Promise<string> {
   return new Promise((resolve, reject) => {
-    bcrypt.hash(
+    hashWithCallback(
       password,
       salt,
       (error, hash) => (error ? reject(error) : resolve(hash!)),
       context.reportProgress,
     )
   })
-}
-
-/**
- * bcryptjs captures `setImmediate` when it is evaluated, and calls it between slices of work. React
- * Native's is a microtask, which lets no frame or touch through, so bcryptjs is given a timer.
- */
-function loadBcryptjs(): typeof import("bcryptjs") {
-  const originalSetImmediate = Reflect.get(globalThis, "setImmediate")
-  Reflect.set(globalThis, "setImmediate", (callback: () => void) => setTimeout(callback))
-  try {
-    return require("bcryptjs")
-  } finally {
-    Reflect.set(globalThis, "setImmediate", originalSetImmediate)
-  }
 }
