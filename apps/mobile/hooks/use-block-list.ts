@@ -1,3 +1,4 @@
+import { useMemo } from "react"
 import { useFieldArray } from "react-hook-form"
 import { AccessibilityInfo } from "react-native"
 
@@ -22,35 +23,42 @@ export function useBlockList({ control, getValues }: PageForm): BlockList {
   const createId = useCreateId()
   const { showSuccess } = useToast()
   // The default `keyName` would overwrite each block's own `id`.
-  const fieldArray = useFieldArray({ control, name: "blocks", keyName: "fieldKey" })
+  const { fields, append, insert, move, remove, update } = useFieldArray({
+    control,
+    name: "blocks",
+    keyName: "fieldKey",
+  })
 
-  return {
-    blocks: fieldArray.fields,
+  return useMemo(
+    () => ({
+      blocks: fields,
 
-    addBlock(type) {
-      const block = createBlock(createId(), type)
-      fieldArray.append(block, { shouldFocus: false })
-      return block.id
-    },
+      addBlock(type) {
+        const block = createBlock(createId(), type)
+        append(block, { shouldFocus: false })
+        return block.id
+      },
 
-    moveBlock(fromIndex, toIndex) {
-      fieldArray.move(fromIndex, toIndex)
-      AccessibilityInfo.announceForAccessibility(`Moved to position ${toIndex + 1}`)
-    },
+      moveBlock(fromIndex, toIndex) {
+        move(fromIndex, toIndex)
+        AccessibilityInfo.announceForAccessibility(`Moved to position ${toIndex + 1}`)
+      },
 
-    deleteBlock(index) {
-      const block = getValues(`blocks.${index}`)
-      fieldArray.remove(index)
-      showSuccess("Block deleted", {
-        label: "Undo",
-        onPress: () => fieldArray.insert(index, block, { shouldFocus: false }),
-      })
-    },
+      deleteBlock(index) {
+        const block = getValues(`blocks.${index}`)
+        remove(index)
+        showSuccess("Block deleted", {
+          label: "Undo",
+          onPress: () => insert(index, block, { shouldFocus: false }),
+        })
+      },
 
-    finishEditing(index, isNew) {
-      const block = getValues(`blocks.${index}`)
-      if (isNew && isBlockBlank(block)) fieldArray.remove(index)
-      else fieldArray.update(index, block)
-    },
-  }
+      finishEditing(index, isNew) {
+        const block = getValues(`blocks.${index}`)
+        if (isNew && isBlockBlank(block)) remove(index)
+        else update(index, block)
+      },
+    }),
+    [fields, append, insert, move, remove, update, getValues, createId, showSuccess],
+  )
 }

@@ -1,3 +1,4 @@
+import { useCallback } from "react"
 import { v4 } from "uuid"
 
 import { useServices } from "./use-services"
@@ -5,5 +6,5 @@ import { useServices } from "./use-services"
 /** Returns a function that creates random UUIDs. */
 export function useCreateId(): () => string {
   const { getRandomBytes } = useServices()
-  return () => v4({ random: getRandomBytes(16) })
+  return useCallback(() => v4({ random: getRandomBytes(16) }), [getRandomBytes])
 }

@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus"
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useCallback } from "react"
 import { View } from "react-native"
 import Animated, { useAnimatedRef } from "react-native-reanimated"
 import Sortable from "react-native-sortables"
@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import type { BlockList } from "@/hooks/use-block-list"
 import { useServices } from "@/hooks/use-services"
+import type { BlockValues } from "@/lib/pages/block-schema"
 import { MAX_BLOCK_COUNT } from "@/lib/pages/page-form"
 import { sumTaps, type TapTarget } from "@/lib/pages/taps"
 
@@ -32,10 +33,23 @@ export function BlocksTab({
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
   const isFull = blocks.length >= MAX_BLOCK_COUNT
 
-  function getTapCount(blockId: string): number | undefined {
-    const targets = tapTargets.filter((target) => target.blockId === blockId)
-    return targets.length > 0 ? sumTaps(targets) : undefined
-  }
+  // A stable function keeps the rows from rendering when a sheet opens.
+  const renderRow = useCallback(
+    ({ item, index }: { item: BlockValues; index: number }) => {
+      const targets = tapTargets.filter((target) => target.blockId === item.id)
+      return (
+        <BlockRow
+          block={item}
+          tapCount={targets.length > 0 ? sumTaps(targets) : undefined}
+          onPress={() => onEdit(item.id)}
+          onMoveUp={index > 0 ? () => moveBlock(index, index - 1) : undefined}
+          onMoveDown={index < blocks.length - 1 ? () => moveBlock(index, index + 1) : undefined}
+          onDelete={() => deleteBlock(index)}
+        />
+      )
+    },
+    [tapTargets, blocks.length, onEdit, moveBlock, deleteBlock],
+  )
 
   return (
     <Animated.ScrollView ref={scrollViewRef} style={{ flex: 1 }}>
@@ -61,18 +75,7 @@ export function BlocksTab({
             onDragEnd={({ fromIndex, toIndex }) => {
               if (fromIndex !== toIndex) moveBlock(fromIndex, toIndex)
             }}
-            renderItem={({ item, index }) => (
-              <BlockRow
-                block={item}
-                tapCount={getTapCount(item.id)}
-                onPress={() => onEdit(item.id)}
-                onMoveUp={index > 0 ? () => moveBlock(index, index - 1) : undefined}
-                onMoveDown={
-                  index < blocks.length - 1 ? () => moveBlock(index, index + 1) : undefined
-                }
-                onDelete={() => deleteBlock(index)}
-              />
-            )}
+            renderItem={renderRow}
           />
         )}
         <Button

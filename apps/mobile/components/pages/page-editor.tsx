@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import { memo, type ReactElement, useEffect, useState } from "react"
+import { memo, type ReactElement, useCallback, useEffect, useState } from "react"
 import { useForm } from "react-hook-form"
 import { View } from "react-native"
 
@@ -67,6 +67,7 @@ export const PageEditor = memo(function PageEditor({
   const updatePage = useUpdatePage()
   const showSubmitError = useSubmitErrorHandler(form)
   const { showSuccess } = useToast()
+  const editBlock = useCallback((blockId: string) => setSheet({ kind: "block", blockId }), [])
   const closeSheet = () => setSheet(null)
   // A form without changes has no draft.
   const removeDraft = () => reset(form.getValues())
@@ -99,7 +100,7 @@ export const PageEditor = memo(function PageEditor({
       form.getFieldState(name).invalid
     const invalidBlock = blockList.blocks.find((_, index) => isInvalid(`blocks.${index}`))
     if (PROFILE_FIELDS.some(isInvalid)) setSheet({ kind: "profile" })
-    else if (invalidBlock) setSheet({ kind: "block", blockId: invalidBlock.id })
+    else if (invalidBlock) editBlock(invalidBlock.id)
     else if (SETTINGS_FIELDS.some(isInvalid)) setTab("settings")
   }
 
@@ -121,7 +122,7 @@ export const PageEditor = memo(function PageEditor({
             />
           }
           onAdd={() => setSheet({ kind: "block" })}
-          onEdit={(blockId) => setSheet({ kind: "block", blockId })}
+          onEdit={editBlock}
         />
       )}
       {tab === "design" && <DesignTab control={control} />}
