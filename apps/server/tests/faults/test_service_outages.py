@@ -1,7 +1,6 @@
 """Redis, PostgreSQL or SMTP is unavailable, and then returns."""
 
 import signal
-from contextlib import contextmanager
 
 import pytest
 
@@ -11,17 +10,6 @@ from tests.faults.invariants import assert_full_recovery
 from tests.faults.load import NEW_DESTINATION_URL
 
 pytestmark = pytest.mark.xdist_group("faults")
-
-
-@contextmanager
-def freeze_services(services):
-    for service in services:
-        service.process.send_signal(signal.SIGSTOP)
-    try:
-        yield
-    finally:
-        for service in services:
-            service.process.send_signal(signal.SIGCONT)
 
 
 def get_status_codes(load):
@@ -37,9 +25,10 @@ def test_redirects_continue_while_redis_is_stopped(deployment, load):
 
 
 def test_queued_visits_survive_a_redis_crash(deployment, load):
-    with freeze_services(deployment.consumers):
-        wait_until(lambda: deployment.get_queued_visit_count() >= 30, TIMEOUT_SECONDS)
-        deployment.redis.kill()
+    for consumer in deployment.consumers:
+        consumer.stop()
+    wait_until(lambda: deployment.get_queued_visit_count() >= 30, TIMEOUT_SECONDS)
+    deployment.redis.kill()
     deployment.start_stopped_services()
     assert_full_recovery(deployment, load)
     assert get_status_codes(load) == {302, 410}
