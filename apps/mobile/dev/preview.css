@@ -20,3 +20,7 @@ div:has(> input[role="switch"]) {
     inset-inline-start: 22px !important;
   }
 }
+
+textarea {
+  resize: none;
+}
