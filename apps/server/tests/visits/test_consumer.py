@@ -1,3 +1,5 @@
+import threading
+
 import msgspec
 import pytest
 
@@ -74,3 +76,37 @@ def test_malformed_entry_does_not_block_the_batch(
     visitor.get("/spring")
     consume_visits()
     assert get_click_count(owner, link) == 1
+
+
+def test_stream_drains_when_redis_is_out_of_memory(visitor, link, runtime, consume_visits):
+    consume_visits()
+    visitor.get("/spring")
+
+    runtime.redis.config_set("maxmemory", 1)
+    try:
+        consume_visits()
+    finally:
+        runtime.redis.config_set("maxmemory", 0)
+
+    assert runtime.redis.xlen(STREAM_KEY) == 0
+
+
+def test_restarts_do_not_accumulate_consumer_names(visitor, link, runtime):
+    for _ in range(3):
+        visitor.get("/spring")
+        VisitConsumer(runtime).consume_batch()
+
+    assert len(runtime.redis.xinfo_consumers(STREAM_KEY, GROUP_NAME)) == 1
+
+
+def test_unexpected_exception_does_not_stop_the_consumer(runtime, caplog):
+    stop_event = threading.Event()
+
+    class FailingConsumer(VisitConsumer):
+        def consume_batch(self):
+            stop_event.set()
+            raise KeyError("unexpected")
+
+    FailingConsumer(runtime).run_until(stop_event)
+
+    assert "KeyError" in caplog.text

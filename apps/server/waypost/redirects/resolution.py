@@ -1,14 +1,11 @@
 """Applies the redirect decision to a request: finds the snapshot, decides, stores the visit."""
 
 import random
-from contextlib import suppress
 from datetime import datetime
-
-from redis import RedisError
 
 from waypost.realtime.events import publish_visit_counts
 from waypost.redirects.cache import fill_cache, get_cached_snapshot
-from waypost.redirects.decision import Notice, Outcome, Redirect, ShowPage, decide_outcome
+from waypost.redirects.decision import Outcome, Redirect, ShowPage, decide_outcome
 from waypost.redirects.snapshot import Snapshot
 from waypost.redirects.snapshot_loading import load_snapshot
 from waypost.redirects.visitor import Visitor
@@ -33,7 +30,9 @@ def resolve_visit(runtime: Runtime, snapshot: Snapshot, visitor: Visitor, event_
     """Decide the outcome. A counted visit is durable when this returns."""
     now = runtime.dependencies.clock()
     if snapshot.click_limit is not None:
-        return _resolve_limited_visit(runtime, snapshot, visitor, now, event_id)
+        return _resolve_limited_visit(
+            runtime, snapshot, snapshot.click_limit, visitor, now, event_id
+        )
     outcome = decide_outcome(snapshot, visitor, now, 0, random.random())
     if event := create_outcome_event(snapshot, visitor, outcome, now, event_id):
         record_visit(runtime, event)
@@ -41,20 +40,22 @@ def resolve_visit(runtime: Runtime, snapshot: Snapshot, visitor: Visitor, event_
 
 
 def _resolve_limited_visit(
-    runtime: Runtime, snapshot: Snapshot, visitor: Visitor, now: datetime, event_id: str
+    runtime: Runtime,
+    snapshot: Snapshot,
+    click_limit: int,
+    visitor: Visitor,
+    now: datetime,
+    event_id: str,
 ) -> Outcome:
     """Hold the counter's row lock from the read to the insert, which makes the limit exact."""
     with runtime.engine.begin() as connection:
-        click_count = lock_visit_count(connection, snapshot.id)
-        if click_count is None:
-            return Notice("not_found")
+        click_count = lock_visit_count(connection, snapshot.id, click_limit)
         outcome = decide_outcome(snapshot, visitor, now, click_count, random.random())
         event = create_outcome_event(snapshot, visitor, outcome, now, event_id)
         if event is None:
             return outcome
         target_counts = insert_visits(connection, [event])
-    with suppress(RedisError):
-        publish_visit_counts(runtime, target_counts)
+    publish_visit_counts(runtime, target_counts)
     return outcome
 
 

@@ -4,7 +4,6 @@ import logging
 import signal
 import threading
 from typing import Any, cast
-from uuid import uuid4
 
 import click
 import msgspec
@@ -21,6 +20,8 @@ from waypost.visits.stream import EVENT_FIELD, STREAM_KEY
 logger = logging.getLogger(__name__)
 
 GROUP_NAME = "storage"
+# Entries are claimed by idle time, so all processes share one name. Redis never expires a name.
+CONSUMER_NAME = "consumer"
 MAX_BATCH_SIZE = 5000
 POLL_INTERVAL_SECONDS = 0.25
 RETRY_DELAY_SECONDS = 1
@@ -38,7 +39,6 @@ class VisitConsumer:
     ) -> None:
         self._runtime = runtime
         self._claim_idle_milliseconds = claim_idle_milliseconds
-        self._name = uuid4().hex
 
     def run_until(self, stop_event: threading.Event) -> None:
         while not stop_event.is_set():
@@ -48,6 +48,10 @@ class VisitConsumer:
             except (RedisError, OperationalError) as error:
                 logger.warning("Batch failed with %s; retrying", type(error).__name__)
                 stop_event.wait(RETRY_DELAY_SECONDS)
+            except Exception:
+                # The batch stays pending, and newer entries are stored until it is claimed again.
+                logger.exception("Batch failed unexpectedly; retrying")
+                stop_event.wait(RETRY_DELAY_SECONDS)
 
     def consume_batch(self) -> int:
         """Store one batch, then remove it from the stream. Returns the number of entries."""
@@ -56,10 +60,11 @@ class VisitConsumer:
             return 0
         target_counts = self._store_events(_decode_entries(entries))
         entry_ids = [entry_id for entry_id, _ in entries]
-        transaction = self._runtime.redis.pipeline()
-        transaction.xack(STREAM_KEY, GROUP_NAME, *entry_ids)
-        transaction.xdel(STREAM_KEY, *entry_ids)
-        transaction.execute()
+        # No MULTI, which Redis refuses at its memory limit. XAUTOCLAIM repairs a missed XACK.
+        pipeline = self._runtime.redis.pipeline(transaction=False)
+        pipeline.xdel(STREAM_KEY, *entry_ids)
+        pipeline.xack(STREAM_KEY, GROUP_NAME, *entry_ids)
+        pipeline.execute()
         publish_visit_counts(self._runtime, target_counts)
         return len(entries)
 
@@ -69,7 +74,7 @@ class VisitConsumer:
             claimed: Any = redis.xautoclaim(
                 STREAM_KEY,
                 GROUP_NAME,
-                self._name,
+                CONSUMER_NAME,
                 self._claim_idle_milliseconds,
                 count=MAX_BATCH_SIZE,
             )
@@ -80,7 +85,9 @@ class VisitConsumer:
             return self._read_entries()
         if claimed[1]:
             return cast(list[Entry], claimed[1])
-        streams: Any = redis.xreadgroup(GROUP_NAME, self._name, {STREAM_KEY: ">"}, MAX_BATCH_SIZE)
+        streams: Any = redis.xreadgroup(
+            GROUP_NAME, CONSUMER_NAME, {STREAM_KEY: ">"}, MAX_BATCH_SIZE
+        )
         return cast(list[Entry], streams[0][1]) if streams else []
 
     def _store_events(self, events: list[VisitEvent]) -> list[TargetCount]:

@@ -40,6 +40,7 @@ _LOCK_TARGETS = (
     .order_by(SlugRecord.target_id)
     .with_for_update(key_share=True)
 )
+_LOCK_BELOW_LIMIT = _LOCK_TARGETS.where(SlugRecord.visit_count < bindparam("click_limit"))
 
 _EVENT_FIELDS = VisitEvent.__struct_fields__
 _events = (
@@ -85,6 +86,8 @@ def insert_visits(connection: Connection, events: Sequence[VisitEvent]) -> list[
     return target_counts
 
 
-def lock_visit_count(connection: Connection, target_id: str) -> int | None:
-    """Lock and return a target's visit count, or None if the target was deleted."""
-    return connection.scalar(_LOCK_TARGETS, {"target_ids": [target_id]})
+def lock_visit_count(connection: Connection, target_id: str, click_limit: int) -> int:
+    """Lock and return a count below `click_limit`. Otherwise return the limit, without a lock."""
+    parameters = {"target_ids": [target_id], "click_limit": click_limit}
+    visit_count = connection.scalar(_LOCK_BELOW_LIMIT, parameters)
+    return click_limit if visit_count is None else visit_count
