@@ -25,7 +25,9 @@ TOMBSTONE = b""
 SNAPSHOT_TTL_SECONDS = 3600
 TOMBSTONE_TTL_SECONDS = 10
 MAX_FILL_DELAY_SECONDS = 2
+TOMBSTONE_BATCH_SIZE = 1000
 
+_SET_ALL_KEYS = "for _, key in ipairs(KEYS) do redis.call('SET', key, ARGV[1], 'EX', ARGV[2]) end"
 _decoder = msgspec.json.Decoder(Snapshot)
 
 
@@ -63,7 +65,8 @@ def commit_with_invalidation(slugs: Sequence[str]) -> None:
 
 
 def _write_tombstones(slugs: Sequence[str]) -> None:
-    pipeline = get_runtime().redis.pipeline(transaction=False)
-    for slug in slugs:
-        pipeline.set(KEY_PREFIX + slug, TOMBSTONE, ex=TOMBSTONE_TTL_SECONDS)
-    pipeline.execute()
+    redis = get_runtime().redis
+    for start_index in range(0, len(slugs), TOMBSTONE_BATCH_SIZE):
+        batch = slugs[start_index : start_index + TOMBSTONE_BATCH_SIZE]
+        keys = [KEY_PREFIX + slug for slug in batch]
+        redis.eval(_SET_ALL_KEYS, len(keys), *keys, TOMBSTONE, TOMBSTONE_TTL_SECONDS)
