@@ -10,15 +10,27 @@ from pydantic import (
     BeforeValidator,
     ConfigDict,
     StringConstraints,
+    model_validator,
 )
 from pydantic_core import PydanticCustomError
 
 # PostgreSQL text cannot hold U+0000.
 NO_NULL_PATTERN = r"^[^\x00]*$"
+# More than any schema has. Each unknown field is one error, and a body can hold 100,000 of them.
+MAX_FIELD_COUNT = 30
+MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
 
 
 class RequestSchema(BaseModel):
     model_config = ConfigDict(extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, value: object) -> object:
+        if isinstance(value, dict) and len(value) > MAX_FIELD_COUNT:
+            raise create_field_error("There are too many fields")
+        return value
 
     def get_provided_fields(self) -> dict[str, Any]:
         """Return the fields present in the request, so that PATCH keeps the absent ones."""
@@ -49,10 +61,11 @@ def _convert_blank_to_none(value: object) -> object:
 
 
 def _convert_to_utc(value: datetime) -> datetime:
-    if not 1970 <= value.year <= 2999:
+    if not MIN_TIMESTAMP <= value < MAX_TIMESTAMP:
         raise create_field_error("Choose a date between 1970 and 2999")
     return value.astimezone(UTC)
 
 
+HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")]
 BlankAsNone = BeforeValidator(_convert_blank_to_none)
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]

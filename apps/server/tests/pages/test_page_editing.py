@@ -159,3 +159,12 @@ def test_the_list_filters_the_owners_pages(owner, other_owner, clock, query, exp
     items = owner.get(f"/api/pages?{query}").json["items"]
 
     assert [item["slug"] for item in items] == expected_slugs
+
+
+@pytest.mark.parametrize("start_at", ["1970-01-01T00:00:00+05:00", "2999-12-31T23:00:00-05:00"])
+def test_a_time_that_is_out_of_range_only_in_utc_is_a_field_error(owner, start_at):
+    body = {"title": "Band", "blocks": [{"type": "divider", "start_at": start_at}]}
+
+    response = owner.post("/api/pages", json=body)
+
+    assert list(response.json["field_errors"]) == ["blocks.0.start_at"]

@@ -61,3 +61,11 @@ def test_query_count_is_independent_of_the_page_size(owner, runtime, path, body)
         return len(statements)
 
     assert count_queries(10) == count_queries(1)
+
+
+def test_object_with_thousands_of_fields_gets_one_error(guest):
+    body = {str(index): 0 for index in range(10_000)}
+
+    response = guest.post("/api/auth/code", json=body)
+
+    assert (response.status_code, len(response.json["field_errors"])) == (422, 1)

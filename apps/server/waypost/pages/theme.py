@@ -1,10 +1,10 @@
 """A page's theme. Every value is a colour, a number or an enum, so it is safe inside CSS."""
 
-from typing import Annotated, Literal
+from typing import Literal
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
-from waypost.schemas import RequestSchema
+from waypost.schemas import HexColor, RequestSchema
 
 PageFont = Literal[
     "inter",
@@ -18,15 +18,14 @@ PageFont = Literal[
 ]
 ButtonShape = Literal["square", "rounded", "pill"]
 ButtonStyle = Literal["solid", "outline", "soft", "shadow"]
-ThemeColor = Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")]
 
 
 class PageTheme(RequestSchema):
-    bg: ThemeColor = "#ffffff"
-    bg2: ThemeColor | None = Field(default=None, description="The end colour of a gradient.")
+    bg: HexColor = "#ffffff"
+    bg2: HexColor | None = Field(default=None, description="The end colour of a gradient.")
     gradient_angle: int = Field(default=180, ge=0, le=360, description="As in CSS: 180 is down.")
-    text: ThemeColor = "#141416"
-    button: ThemeColor = "#141416"
+    text: HexColor = "#141416"
+    button: HexColor = "#141416"
     font: PageFont = "inter"
     button_shape: ButtonShape = "rounded"
     button_style: ButtonStyle = "solid"
