@@ -1,5 +1,6 @@
 """Test doubles and clients."""
 
+from contextlib import ExitStack, contextmanager
 from datetime import UTC, datetime, timedelta
 
 from flask.testing import FlaskClient
@@ -70,3 +71,12 @@ def create_settings(database_url, redis_url, media_directory):
         geo_header="CF-IPCountry",
         trusted_proxy_count=0,
     )
+
+
+@contextmanager
+def occupy_all_slots(limit):
+    """Stand in for as many running requests as the `ConcurrencyLimit` allows."""
+    with ExitStack() as stack:
+        for _ in range(limit.max_count):
+            stack.enter_context(limit.acquire_slot())
+        yield

@@ -1,9 +1,12 @@
-"""Fixed-window rate limits in Redis. A Redis outage raises, so a limit never fails open."""
+"""Limits on how often, and how many at once, a kind of request may run."""
 
 import hashlib
 import hmac
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from ipaddress import IPv6Address, ip_address, ip_network
+from threading import BoundedSemaphore
 
 from flask import request
 
@@ -19,6 +22,8 @@ class RateLimitError(ApiError):
 
 @dataclass(frozen=True)
 class RateLimit:
+    """A fixed window in Redis. A Redis outage raises, so a limit never fails open."""
+
     name: str
     max_count: int
     window_seconds: int
@@ -44,6 +49,25 @@ class RateLimit:
         transaction.ttl(key)
         _, count, seconds_left = transaction.execute()
         return count, seconds_left
+
+
+class ConcurrencyLimit:
+    """Bounds the request threads of one process that slow work takes from the redirects."""
+
+    def __init__(self, name: str, max_count: int) -> None:
+        self.name = name
+        self.max_count = max_count
+        self._semaphore = BoundedSemaphore(max_count)
+
+    @contextmanager
+    def acquire_slot(self) -> Iterator[None]:
+        """Raise `RateLimitError` if `max_count` slots are in use."""
+        if not self._semaphore.acquire(blocking=False):
+            raise RateLimitError(self.name, retry_after_seconds=1)
+        try:
+            yield
+        finally:
+            self._semaphore.release()
 
 
 def get_client_address() -> str:

@@ -7,8 +7,10 @@ from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms
 
 from tests.media.support import encode_image, post_image, upload_image
+from tests.support import occupy_all_slots
 from waypost.errors import ApiError
 from waypost.media.images import convert_image
+from waypost.media.views import CONCURRENT_UPLOADS
 
 
 def download_image(client, response):
@@ -147,3 +149,20 @@ def test_a_corrupt_file_is_converted_or_refused(image_format, corruption):
         status_code = error.status_code
 
     assert status_code in (201, 413, 422)
+
+
+def test_a_rotated_photo_with_a_mistyped_exif_tag_is_stored_upright(owner, guest):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Renumbers Make (0x010F), which holds text, as XResolution (0x011A), which must be a number.
+    mistyped_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    response = post_image(owner, encode_image((128, 64), "JPEG", exif=mistyped_exif))
+
+    assert download_image(guest, response).size == (64, 128)
+
+
+def test_an_upload_past_the_concurrency_limit_is_refused(owner):
+    with occupy_all_slots(CONCURRENT_UPLOADS):
+        assert post_image(owner, encode_image()).status_code == 429

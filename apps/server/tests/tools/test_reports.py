@@ -8,7 +8,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 from PIL import Image
 
-from waypost.tools.views import TOOLS
+from tests.support import occupy_all_slots
+from waypost.tools.views import CONCURRENT_CALLS, TOOLS
 
 YOUTUBE_URL = "https://youtu.be/aqz-KE-bpKQ"
 HOST_TOOL_NAMES = [name for name in TOOLS if name != "thumbnail"]
@@ -143,3 +144,16 @@ def test_title_is_suggested_only_from_a_readable_page(owner, url, expected_title
 def test_title_suggestion_needs_a_session(guest):
     response = guest.post("/api/links/title-suggestion", json={"url": "https://example.org/"})
     assert response.status_code == 401
+
+
+def test_call_past_the_concurrency_limit_is_refused(post_tool):
+    with occupy_all_slots(CONCURRENT_CALLS):
+        response = post_tool("dns", "example.org")
+    assert (response.status_code, response.headers["Retry-After"]) == (429, "1")
+
+
+def test_failed_calls_release_their_slots(post_tool):
+    responses = [
+        post_tool("headers", "missing.example.org") for _ in range(CONCURRENT_CALLS.max_count + 1)
+    ]
+    assert {response.status_code for response in responses} == {424}

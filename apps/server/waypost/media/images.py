@@ -4,7 +4,7 @@ from contextlib import suppress
 from io import BytesIO
 from typing import NamedTuple
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 from pillow_heif import register_heif_opener
 
 from waypost.errors import ApiError, InvalidFieldsError
@@ -79,7 +79,7 @@ def _decode_image(content: bytes, profile: OutputProfile) -> Image.Image:
         raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_PIXEL_COUNT} pixels")
     # A JPEG decodes at a fraction of its size. The box is square, as the image may yet be rotated.
     image.draft(None, (profile.max_size[0], profile.max_size[0]))
-    ImageOps.exif_transpose(image, in_place=True)
+    _apply_orientation(image)
     if image.mode == "I;16":
         image = image.point(lambda value: value / 256)
     if image.mode not in ("RGB", "RGBA"):
@@ -87,6 +87,14 @@ def _decode_image(content: bytes, profile: OutputProfile) -> Image.Image:
         image.info.pop("icc_profile", None)
     mode = "RGBA" if image.has_transparency_data else "RGB"
     return image if image.mode == mode else image.convert(mode)
+
+
+def _apply_orientation(image: Image.Image) -> None:
+    # `exif_transpose` re-encodes the other tags, and raises on one whose value has the wrong type.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def _resize_image(image: Image.Image, profile: OutputProfile) -> Image.Image:

@@ -5,13 +5,15 @@ from waypost.auth.sessions import get_current_user_id, require_session
 from waypost.media.images import MAX_IMAGE_BYTES
 from waypost.media.schemas import MediaResponse, MediaUpload, MediaUploadQuery
 from waypost.media.storage import MEDIA_URL_PREFIX, get_media_directory, get_media_url, store_image
-from waypost.rate_limits import RateLimit
+from waypost.rate_limits import ConcurrencyLimit, RateLimit
 
 blueprint = APIBlueprint("media", __name__)
 
 MULTIPART_OVERHEAD_BYTES = 10_000
 MEDIA_MAX_AGE_SECONDS = 365 * 86_400
 UPLOADS = RateLimit("uploads", max_count=200, window_seconds=3600)
+# Decoding the largest image takes hundreds of megabytes.
+CONCURRENT_UPLOADS = ConcurrencyLimit("concurrent_uploads", max_count=4)
 
 
 @blueprint.before_request
@@ -28,7 +30,8 @@ def post_media(query: MediaUploadQuery, upload: MediaUpload) -> MediaResponse:
     """Upload an image. It is re-encoded at the size that its purpose needs."""
     owner_id = get_current_user_id()
     UPLOADS.consume(str(owner_id))
-    stored = store_image(owner_id, upload.file.read(), query.purpose)
+    with CONCURRENT_UPLOADS.acquire_slot():
+        stored = store_image(owner_id, upload.file.read(), query.purpose)
     return MediaResponse(
         path=stored.path, url=get_media_url(stored.path), width=stored.width, height=stored.height
     )

@@ -1,6 +1,5 @@
 import asyncio
 from collections.abc import Awaitable, Callable
-from threading import BoundedSemaphore
 from typing import TypeVar
 
 from apiflask import APIBlueprint
@@ -8,7 +7,7 @@ from apiflask import APIBlueprint
 from waypost.auth.sessions import get_current_user_id, require_session
 from waypost.errors import ApiError, InvalidFieldsError
 from waypost.extensions import db
-from waypost.rate_limits import RateLimit, RateLimitError, get_client_address
+from waypost.rate_limits import ConcurrencyLimit, RateLimit, get_client_address
 from waypost.runtime import get_runtime
 from waypost.tools.lookups.archives import check_cache
 from waypost.tools.lookups.certificates import look_up_certificate
@@ -46,8 +45,8 @@ TOOL_RATE_LIMIT = RateLimit("network_tools", max_count=30, window_seconds=60)
 TITLE_RATE_LIMIT = RateLimit("title_suggestions", max_count=30, window_seconds=60)
 NON_PUBLIC_MESSAGE = "This is or leads to a private address. Only public sites can be checked"
 
-# A call can hold a request thread for 10 s. This keeps most of a process's threads for redirects.
-_concurrent_calls = BoundedSemaphore(6)
+# A call can hold a request thread for 10 s.
+CONCURRENT_CALLS = ConcurrencyLimit("concurrent_network_calls", max_count=6)
 
 blueprint = APIBlueprint("tools", __name__, url_prefix="/api")
 
@@ -93,9 +92,5 @@ def post_title_suggestion(body: TitleSuggestionRequest) -> TitleSuggestion:
 
 def _run_lookup(lookup: Lookup[Result], address: WebAddress) -> Result:
     client = get_runtime().dependencies.network_client
-    if not _concurrent_calls.acquire(blocking=False):
-        raise RateLimitError("concurrent_network_calls", retry_after_seconds=1)
-    try:
+    with CONCURRENT_CALLS.acquire_slot():
         return asyncio.run(client.call(lambda session: lookup(session, address)))
-    finally:
-        _concurrent_calls.release()
