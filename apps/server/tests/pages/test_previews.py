@@ -1,3 +1,5 @@
+import pytest
+
 from tests.media.support import upload_image
 from tests.pages.support import build_block, build_button, create_page, parse_html
 
@@ -74,3 +76,13 @@ def test_a_draft_cannot_show_another_owners_upload(owner, other_owner):
     body = {"title": "Draft", "avatar_path": upload_image(other_owner)["path"]}
 
     assert owner.post("/api/pages/preview", json=body).status_code == 422
+
+
+@pytest.mark.parametrize("is_saved", [True, False])
+def test_a_suspension_ends_the_owners_previews(app, owner, visitor, is_saved):
+    page = create_page(owner)
+    url = create_saved_preview_url(owner, page) if is_saved else create_draft_preview_url(owner)
+
+    app.test_cli_runner().invoke(args=["accounts", "suspend", "owner@example.org"])
+
+    assert visitor.get(url).status_code == 404

@@ -2,12 +2,15 @@ import gzip
 from pathlib import Path
 from typing import get_args
 
+import msgspec
 import pytest
 
 from tests.media.support import upload_image
 from tests.pages.support import build_block, build_button, create_page, parse_html
 from waypost.pages.blocks import SocialNetwork
 from waypost.pages.theme import PageFont
+from waypost.redirects.cache import KEY_PREFIX
+from waypost.redirects.resolution import find_snapshot
 
 MARKUP = "</title></style>\"'><script>alert(1)</script>{{ 7*7 }}"
 
@@ -183,3 +186,16 @@ def test_every_font_is_self_hosted_with_its_extended_subset(app, owner, visitor,
     ]
     assert all(path.is_file() for path in paths)
     assert any(path.match(f"{font}-*-latin-ext.woff2") for path in paths)
+
+
+@pytest.mark.parametrize("gate", [{"password": "abcd"}, {"sensitive": True}])
+def test_a_request_that_races_with_a_new_gate_gets_no_content(owner, visitor, runtime, gate):
+    page = create_page(owner)
+    previous_snapshot = find_snapshot(runtime, "band")
+    owner.patch(f"/api/pages/{page['id']}", json={"title": "Secret", **gate})
+    # The request reads the snapshot before the save, and the page after it.
+    runtime.redis.set(f"{KEY_PREFIX}band", msgspec.json.encode(previous_snapshot))
+
+    response = visitor.get("/band")
+
+    assert (response.status_code, response.location) == (302, "/band")

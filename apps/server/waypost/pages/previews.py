@@ -7,6 +7,7 @@ from uuid import UUID
 
 from itsdangerous import BadData, URLSafeSerializer
 
+from waypost.accounts.models import User
 from waypost.extensions import db
 from waypost.media.storage import require_owned_media
 from waypost.pages.models import Page
@@ -20,7 +21,7 @@ MAX_DRAFTS_PER_OWNER = 3
 
 
 def create_saved_preview_url(page: Page) -> str:
-    return _create_signed_url({"page_id": str(page.id)})
+    return _create_signed_url({"owner_id": str(page.owner_id), "page_id": str(page.id)})
 
 
 def create_draft_preview_url(owner_id: UUID, content: PageContent) -> str:
@@ -36,12 +37,15 @@ def create_draft_preview_url(owner_id: UUID, content: PageContent) -> str:
 
 
 def load_preview_content(token: str) -> PageContent | None:
-    """Return None if `token` is forged or expired, or if its content no longer exists."""
+    """Return None if `token` is forged or expired, or if its content is deleted or blocked."""
     try:
         subject, expires_at = _create_serializer().loads(token)
     except BadData:
         return None
     if expires_at <= get_current_time().timestamp():
+        return None
+    owner = db.session.get(User, UUID(subject["owner_id"]))
+    if owner is None or owner.suspended_at:
         return None
     if "page_id" in subject:
         return _load_saved_content(subject["page_id"])

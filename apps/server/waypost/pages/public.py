@@ -6,7 +6,7 @@ from threading import Lock
 from uuid import UUID
 
 from cachetools import LRUCache
-from flask import Response, abort
+from flask import Response, abort, redirect
 from sqlalchemy.orm import joinedload
 
 from waypost.extensions import db
@@ -63,17 +63,20 @@ def get_published_page(snapshot: Snapshot) -> PublishedPage:
     with _cache_lock:
         published_page = _pages_by_id.get(snapshot.id)
     if published_page is None or not published_page.is_current(snapshot, now):
-        published_page = _load_published_page(UUID(snapshot.id), now)
+        published_page = _load_published_page(snapshot, now)
         with _cache_lock:
             _pages_by_id[snapshot.id] = published_page
     return published_page
 
 
-def _load_published_page(page_id: UUID, now: datetime) -> PublishedPage:
+def _load_published_page(snapshot: Snapshot, now: datetime) -> PublishedPage:
     # One statement, so that the page and its blocks come from the same save.
-    page = db.session.get(Page, page_id, options=[joinedload(Page.blocks)])
+    page = db.session.get(Page, UUID(snapshot.id), options=[joinedload(Page.blocks)])
     if page is None:
         abort(404)
+    if (page.password_hash, page.sensitive) != (snapshot.password_hash, snapshot.sensitive):
+        # A save changed the gates after `snapshot` was read, so the visitor has not passed them.
+        abort(redirect(f"/{page.slug}"))
     content = PageContent.model_validate(page, from_attributes=True)
     visible_blocks = content.get_visible_blocks(now)
     options = RenderOptions(
