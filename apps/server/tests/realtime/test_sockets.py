@@ -86,7 +86,9 @@ def test_an_expired_session_ends_its_socket(connect, owner, clock, relay_interva
     assert not socket.is_connected()
 
 
-def test_clients_refetch_after_a_lost_subscription(connect, owner, broadcaster, runtime):
+@pytest.fixture
+def relayed_socket(connect, owner, broadcaster, runtime):
+    """A socket of a running broadcaster, which has received the initial refetch event."""
     stop_event = threading.Event()
     thread = threading.Thread(target=broadcaster.run_until, args=[stop_event])
     socket = connect({"token": owner.token})
@@ -94,12 +96,22 @@ def test_clients_refetch_after_a_lost_subscription(connect, owner, broadcaster, 
     try:
         wait_until(lambda: runtime.redis.pubsub_channels(VISIT_COUNTS_CHANNEL))
         wait_until(lambda: read_events(socket))
-        runtime.redis.client_kill_filter(_type="pubsub")
-        wait_until(lambda: socket.queue)
-        assert read_events(socket) == [("refetch",)]
+        yield socket
     finally:
         stop_event.set()
         thread.join()
+
+
+def test_clients_refetch_after_a_lost_subscription(relayed_socket, runtime):
+    runtime.redis.client_kill_filter(_type="pubsub")
+    wait_until(lambda: relayed_socket.queue)
+    assert read_events(relayed_socket) == [("refetch",)]
+
+
+def test_clients_refetch_after_a_malformed_message(relayed_socket, runtime):
+    runtime.redis.publish(VISIT_COUNTS_CHANNEL, b"not JSON")
+    wait_until(lambda: relayed_socket.queue)
+    assert read_events(relayed_socket) == [("refetch",)]
 
 
 def test_publishing_without_redis_logs_instead_of_raising(runtime, caplog):

@@ -53,6 +53,10 @@ class Broadcaster:
             except (RedisError, SQLAlchemyError) as error:
                 logger.warning("Relaying failed with %s; retrying", type(error).__name__)
                 stop_event.wait(INTERVAL_SECONDS)
+            except Exception:
+                # The process would outlive this thread, and keep the sockets of revoked sessions.
+                logger.exception("Relaying failed unexpectedly; retrying")
+                stop_event.wait(INTERVAL_SECONDS)
 
     def subscribe(self) -> PubSub:
         subscription = self._runtime.redis.pubsub(ignore_subscribe_messages=True)
