@@ -111,3 +111,9 @@ def test_deletion_without_redis_changes_nothing(app_factory, owner):
     app_without_redis = app_factory(redis_url=f"redis://127.0.0.1:{find_free_port()}/0")
     assert ApiClient(app_without_redis, owner.token).delete("/api/account").status_code == 503
     assert len(owner.get("/api/links").json["items"]) == 1
+
+
+def test_a_slug_that_equals_a_links_id_does_not_prevent_the_deletion(owner, other_owner):
+    other_owner.create_link(slug=owner.create_link()["id"])
+
+    assert owner.delete("/api/account").status_code == 204

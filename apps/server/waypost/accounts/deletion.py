@@ -3,7 +3,7 @@
 import logging
 
 from celery.exceptions import OperationalError as BrokerError
-from sqlalchemy import Text, cast, delete, update
+from sqlalchemy import Text, cast, delete, func, update
 
 from waypost.accounts.models import User
 from waypost.accounts.tasks import purge_deleted_users
@@ -23,12 +23,12 @@ def delete_user(user: User) -> None:
     """Free the email and slugs of `user`, revoke every token, and enqueue the purge."""
     slugs = lock_user_slugs(user.id)
     _delete_credentials(user)
-    # Replacing the two unique names with row ids makes them available at once.
+    # Replacing the two unique names frees them at once. A slug's id could already be a slug.
     user.email = str(user.id)
     db.session.execute(
         update(SlugRecord)
         .where(SlugRecord.owner_id == user.id)
-        .values(slug=cast(SlugRecord.target_id, Text)),
+        .values(slug=cast(func.gen_random_uuid(), Text)),
         execution_options={"synchronize_session": False},
     )
     user.deleted_at = user.suspended_at = get_current_time()
