@@ -24,3 +24,9 @@ div:has(> input[role="switch"]) {
 textarea {
   resize: none;
 }
+
+/* A field's border shows its focus, as on a phone. */
+input,
+textarea {
+  outline: none;
+}

@@ -1,12 +1,12 @@
 import type { LucideIcon } from "lucide-react-native"
-import { type ReactElement, type ReactNode, type Ref, useState } from "react"
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from "react"
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form"
-import { TextInput, type TextInputProps, View } from "react-native"
+import { AccessibilityInfo, Platform, TextInput, type TextInputProps, View } from "react-native"
 
 import { mergeClassNames } from "@/lib/class-names"
 
 import { Icon } from "./icon"
-import { Text } from "./text"
+import { MAX_FONT_SCALE, Text } from "./text"
 
 /** Spread into a field that takes a web address. */
 export const URL_INPUT_PROPS = {
@@ -23,11 +23,12 @@ export function Input({
   return (
     <TextInput
       className={mergeClassNames(
-        "min-h-11 min-w-0 flex-1 p-0 font-normal text-[16px] text-foreground outline-none",
+        "min-h-11 min-w-0 flex-1 p-0 font-normal text-[16px] text-foreground",
         className,
       )}
       placeholderTextColorClassName="accent-muted-foreground"
       cursorColorClassName="accent-accent"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
   )
@@ -42,6 +43,13 @@ export function FieldLabel({ children }: { children: string }): ReactElement {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true })
+    }
+  }, [message])
+
   if (!message) return null
   return (
     <Text role="alert" aria-live="polite" variant="caption" className="text-destructive">

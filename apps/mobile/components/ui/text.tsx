@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from "class-variance-authority"
 import type { ReactElement } from "react"
-import { Text as NativeText, type TextProps, type TextStyle } from "react-native"
+import { Text as NativeText, type TextProps } from "react-native"
 
 import { mergeClassNames } from "@/lib/class-names"
 
@@ -20,19 +20,18 @@ const textVariants = cva("text-foreground", {
   defaultVariants: { variant: "body" },
 })
 
-// Ligatures would redraw sequences such as "://" and "!=" in passwords and addresses.
-const CODE_STYLE: TextStyle = { fontVariant: ["no-contextual"] }
+/** Layouts hold at 200% text. iOS goes up to 357%, where a short word no longer fits a line. */
+export const MAX_FONT_SCALE = 2
 
 export function Text({
   variant,
   className,
-  style,
   ...props
 }: TextProps & VariantProps<typeof textVariants>): ReactElement {
   return (
     <NativeText
       className={mergeClassNames(textVariants({ variant }), className)}
-      style={[variant === "code" && CODE_STYLE, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
   )
