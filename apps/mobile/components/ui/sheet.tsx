@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from "react"
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-native"
+import { Modal, Pressable, useWindowDimensions, View } from "react-native"
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"
@@ -10,7 +10,9 @@ import { mergeClassNames } from "@/lib/class-names"
 import { Button } from "./button"
 import { SPRING } from "./motion"
 import { OverlayHost } from "./overlay"
+import { SheetScrollView } from "./sheet-scroll-view"
 import { Text } from "./text"
+import { Toaster } from "./toaster"
 
 const DISMISS_DISTANCE = 96
 
@@ -39,6 +41,7 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactElement {
       <GestureHandlerRootView style={{ flex: 1 }}>
         <OverlayHost>
           <SheetPanel {...props} />
+          <Toaster />
         </OverlayHost>
       </GestureHandlerRootView>
     </Modal>
@@ -69,6 +72,8 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the padding for it goes under the keyboard.
+      keyboardVerticalOffset={-insets.bottom}
       style={{ flex: 1, justifyContent: "flex-end", paddingTop: insets.top + 24 }}
     >
       <Pressable aria-hidden className="absolute inset-0 bg-scrim" onPress={onClose} />
@@ -95,12 +100,7 @@ function SheetPanel({
           {isFullHeight ? (
             <View className="flex-1 gap-3 px-4">{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-4 pb-5"
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
           )}
         </View>
       </Animated.View>

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useToastStore } from "@/hooks/use-toast"
 
 import { Icon } from "./icon"
-import { WindowOverlay } from "./overlay"
+import { useIsInTopHost, WindowOverlay } from "./overlay"
 import { Text } from "./text"
 
 const SHORT_DURATION_MILLISECONDS = 2200
@@ -18,7 +18,9 @@ function dismissToast(): void {
   useToastStore.setState({ toast: null })
 }
 
+/** A sheet is a window of its own on Android, so each has a toaster, and the top one shows. */
 export function Toaster(): ReactElement | null {
+  const isInTopHost = useIsInTopHost()
   const toast = useToastStore((state) => state.toast)
   const insets = useSafeAreaInsets()
 
@@ -32,7 +34,7 @@ export function Toaster(): ReactElement | null {
     return () => clearTimeout(timer)
   }, [toast])
 
-  if (!toast) return null
+  if (!toast || !isInTopHost) return null
   const { kind, message, action } = toast
   return (
     <WindowOverlay isModal={false}>
@@ -51,7 +53,7 @@ export function Toaster(): ReactElement | null {
               size={18}
               color="primary-foreground"
             />
-            <Text variant="label" className="shrink py-2.5 text-primary-foreground">
+            <Text variant="label" className="min-w-0 shrink py-2.5 text-primary-foreground">
               {message}
             </Text>
             {action && (
