@@ -49,11 +49,11 @@ function AppContent(): ReactElement | null {
   const { splashScreen } = useServices()
   const [areFontsLoaded, fontError] = useFonts(FONTS)
   const isSessionRestored = useSessionLifecycle()
-  useApplyAppearance()
+  const isAppearanceLoaded = useApplyAppearance()
   useConnectivityMonitor()
   useLiveUpdates()
 
-  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null)
+  const isReady = isSessionRestored && isAppearanceLoaded && (areFontsLoaded || fontError !== null)
   useEffect(() => {
     if (isReady) splashScreen.hide()
   }, [isReady, splashScreen])

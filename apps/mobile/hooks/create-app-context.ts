@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
 import { QueryClient } from "@tanstack/react-query"
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client"
+import Constants from "expo-constants"
 
 import { serializeCache } from "@/lib/offline-cache"
 import type { ApiError } from "@/services/api/api-error"
@@ -38,6 +39,8 @@ export function createAppContext(services: Services): AppContext {
         serialize: serializeCache,
       }),
       maxAge: Infinity,
+      // Another version of the app may expect other fields in the cached data.
+      buster: Constants.expoConfig?.version,
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
       dehydrateOptions: {
         shouldDehydrateMutation: () => false,

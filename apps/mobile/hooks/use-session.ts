@@ -11,6 +11,7 @@ import { create } from "zustand"
 import type { Session } from "@/services/api/types"
 import type { Services } from "@/services/services"
 
+import { queryKeys } from "./query-keys"
 import { useApi, useServices } from "./use-services"
 
 export const SESSION_STORAGE_KEY = "session"
@@ -43,8 +44,10 @@ export function useSessionLifecycle(): boolean {
     )
     return useSessionStore.subscribe(({ session }, previous) => {
       if (session === previous.session || !previous.isRestored) return
+      // Also at sign-in: the cache can outlive a token that the keystore lost.
+      if (session?.user.id !== previous.session?.user.id) removeUserQueries(queryClient)
       if (session) void services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session))
-      else void clearUserData(services, queryClient)
+      else void clearUserData(services)
     })
   }, [services, queryClient])
 
@@ -80,10 +83,20 @@ async function readStoredSession({ secureStorage }: Services): Promise<Session |
   return value ? JSON.parse(value) : null
 }
 
-/** Removes the token, the cached queries and files, and every stored value whose key starts with "user:". */
-async function clearUserData(services: Services, queryClient: QueryClient): Promise<void> {
+/** Cancels and removes every query but the server's configuration and the device's settings. */
+function removeUserQueries(queryClient: QueryClient): void {
+  queryClient.getMutationCache().clear()
+  queryClient.removeQueries({
+    predicate: ({ queryKey: [name, storageKey] }) =>
+      name === queryKeys.storedValues[0]
+        ? String(storageKey).startsWith("user:")
+        : name !== queryKeys.config[0],
+  })
+}
+
+/** Removes the token, the cached files, and every stored value whose key starts with "user:". */
+async function clearUserData(services: Services): Promise<void> {
   const { storage, secureStorage } = services
-  queryClient.clear()
   await secureStorage.removeItem(SESSION_STORAGE_KEY)
   const userKeys = (await storage.getAllKeys()).filter((key) => key.startsWith("user:"))
   for (const key of userKeys) {

@@ -7,7 +7,7 @@ import { useServices } from "./use-services"
 type StorageKey = `user:${string}` | `device:${string}`
 
 type StoredValue<Value> = {
-  /** Null when nothing is stored, and undefined while it is being read. */
+  /** Null when nothing readable is stored, and undefined while it is being read. */
   value: Value | null | undefined
   /** Null removes the value. */
   setValue: (value: Value | null) => Promise<void>
@@ -18,7 +18,7 @@ export function useStoredValue<Value>(key: StorageKey): StoredValue<Value> {
   const { storage } = useServices()
   const queryClient = useQueryClient()
   const queryKey = [...queryKeys.storedValues, key]
-  const { data } = useQuery<Value | null>({
+  const { data, isError } = useQuery<Value | null>({
     queryKey,
     queryFn: async () => JSON.parse((await storage.getItem(key)) ?? "null"),
     networkMode: "always",
@@ -30,5 +30,5 @@ export function useStoredValue<Value>(key: StorageKey): StoredValue<Value> {
     return value === null ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(value))
   }
 
-  return { value: data, setValue }
+  return { value: isError ? null : data, setValue }
 }
