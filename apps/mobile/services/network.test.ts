@@ -1,9 +1,10 @@
-import { addNetworkStateListener } from "expo-network"
+import { addNetworkStateListener, getNetworkStateAsync } from "expo-network"
+import { AppState } from "react-native"
 
 import { network } from "./network"
 
 jest.mock("expo-network", () => ({
-  getNetworkStateAsync: () => new Promise(() => {}),
+  getNetworkStateAsync: jest.fn(() => new Promise(() => {})),
   addNetworkStateListener: jest.fn(),
 }))
 
@@ -17,4 +18,14 @@ test.each([
   addNetworkStateListener.mock.calls.at(-1)[0](state)
 
   expect(listener).toHaveBeenCalledWith(expected)
+})
+
+test("the state is read again when the app returns to the foreground", async () => {
+  const listener = jest.fn()
+  network.subscribe(listener)
+  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: true })
+  AppState.addEventListener.mock.lastCall[1]("active")
+  await Promise.resolve()
+
+  expect(listener.mock.calls).toEqual([[true]])
 })

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network"
+import { AppState } from "react-native"
 
 export type Network = {
   /** Calls `listener` with the current state and on every change. Returns the unsubscriber. */
@@ -10,7 +11,14 @@ export const network: Network = {
     // `isInternetReachable` is ignored, because a server on the local network works without it.
     const notifyListener = (state: NetworkState) => listener(state.isConnected !== false)
     void getNetworkStateAsync().then(notifyListener)
-    const subscription = addNetworkStateListener(notifyListener)
-    return () => subscription.remove()
+    const networkSubscription = addNetworkStateListener(notifyListener)
+    // Android can report no network to an app in the background, and sends no event on its return.
+    const appStateSubscription = AppState.addEventListener("change", (status) => {
+      if (status === "active") void getNetworkStateAsync().then(notifyListener)
+    })
+    return () => {
+      networkSubscription.remove()
+      appStateSubscription.remove()
+    }
   },
 }
