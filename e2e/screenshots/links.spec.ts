@@ -21,9 +21,12 @@ async function captureBottom(page: Page, lastText: string, name: string): Promis
   await captureScreen(page, name)
 }
 
-test("link list", async ({ page }) => {
+test("link list", async ({ page, context }) => {
   await openDemoList(page)
   await captureScreen(page, "link-list")
+  await context.setOffline(true)
+  await captureScreen(page, "link-list-offline")
+  await context.setOffline(false)
   await captureSheet(page, /^Sort$/, "link-list-sort")
 
   await pressButton(page, "Filter by tag")
@@ -52,7 +55,7 @@ test("link list without data", async ({ page, account, context }) => {
   await captureScreen(page, "link-list-empty")
 
   await context.setOffline(true)
-  await captureScreen(page, "link-list-offline")
+  await captureScreen(page, "link-list-empty-offline")
 
   await pressButton(page, "Open menu")
   await captureScreen(page, "drawer")
@@ -70,7 +73,7 @@ test("link detail", async ({ page, context }) => {
   await pressButton(page, "Cancel")
   await pressButton(page, /^Device/)
   await pressButton(page, /^Computer/)
-  await pressButton(page, "Set another time")
+  await pressButton(page, "Set time of visit")
   await captureScreen(page, "link-try-it-rotation")
   await pressButton(page, "Done")
 

@@ -120,6 +120,8 @@ export function useDeleteLink(): UseMutationResult<void, Error, string> {
         links.filter((link) => link.id !== linkId),
       )
       queryClient.removeQueries({ queryKey: queryKeys.getLink(linkId) })
+      // A list that is being fetched would otherwise bring the link back.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.linkLists, fetchStatus: "fetching" })
       for (const queryKey of [TAGS_KEY, queryKeys.home, queryKeys.analytics, queryKeys.qrCodes]) {
         void queryClient.invalidateQueries({ queryKey })
       }

@@ -25,43 +25,43 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactEl
   const signOut = useSignOut()
 
   return (
-    <ScrollView
-      aria-hidden={!isOpen}
-      className="bg-background"
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingTop: insets.top,
-        paddingBottom: insets.bottom + 8,
-      }}
-    >
-      <View className="mb-2 flex-row items-center gap-3 border-b border-border px-4 py-5">
-        <BrandMark size={44} />
-        <View className="flex-1">
-          <Text variant="title">Waypost</Text>
-          <Text variant="caption" numberOfLines={1}>
-            {user?.email}
-          </Text>
+    <View aria-hidden={!isOpen} className="flex-1 bg-background">
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom + 8,
+        }}
+      >
+        <View className="mb-2 flex-row items-center gap-3 border-b border-border px-4 py-5">
+          <BrandMark size={44} />
+          <View className="flex-1">
+            <Text variant="title">Waypost</Text>
+            <Text variant="caption" numberOfLines={1}>
+              {user?.email}
+            </Text>
+          </View>
         </View>
-      </View>
-      {DESTINATIONS.map(({ route, label, icon }) => (
+        {DESTINATIONS.map(({ route, label, icon }) => (
+          <ListRow
+            key={route}
+            icon={icon}
+            label={label}
+            onPress={() => {
+              navigation.closeDrawer()
+              navigation.navigate(route)
+            }}
+          />
+        ))}
+        <View className="flex-1" />
         <ListRow
-          key={route}
-          icon={icon}
-          label={label}
-          onPress={() => {
-            navigation.closeDrawer()
-            navigation.navigate(route)
-          }}
+          icon={LogOut}
+          label="Sign out"
+          trailing={null}
+          disabled={signOut.isPending}
+          onPress={() => signOut.mutate()}
         />
-      ))}
-      <View className="flex-1" />
-      <ListRow
-        icon={LogOut}
-        label="Sign out"
-        trailing={null}
-        disabled={signOut.isPending}
-        onPress={() => signOut.mutate()}
-      />
-    </ScrollView>
+      </ScrollView>
+    </View>
   )
 }

@@ -42,6 +42,8 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen
               name="Analytics"
+              // From iOS 26, a swipe anywhere goes back, which would take over the chart's drag.
+              options={{ fullScreenGestureEnabled: false }}
               getComponent={() => require("@/screens/analytics/analytics-screen").AnalyticsScreen}
             />
             <Stack.Screen

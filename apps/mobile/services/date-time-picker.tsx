@@ -48,7 +48,7 @@ function AndroidPicker({ label, value, onChange }: DateTimePickerProps): ReactEl
     <Pressable
       role="button"
       aria-label={`${label}, ${formatDateTime(value)}`}
-      className="min-h-11 justify-center rounded-lg bg-surface-raised px-3 active:opacity-70"
+      className="min-h-11 shrink justify-center rounded-lg bg-surface-raised px-3 active:opacity-70"
       onPress={openDateDialog}
     >
       <Text variant="label">{formatDateTime(value)}</Text>

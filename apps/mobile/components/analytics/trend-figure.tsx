@@ -29,13 +29,13 @@ export function TrendFigure({
       <Text variant="caption" numberOfLines={1}>
         {label}
       </Text>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <Text variant="figure" maxFontSizeMultiplier={1.4}>
           {formatCount(count)}
         </Text>
         {change && <Badge label={change.label} tone={CHANGE_TONES[change.direction]} />}
         {change && comparison ? (
-          <Text variant="caption" className="flex-1">
+          <Text variant="caption" className="grow basis-16">
             {comparison}
           </Text>
         ) : null}

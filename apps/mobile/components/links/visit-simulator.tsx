@@ -77,7 +77,8 @@ export function VisitSimulator({ link }: { link: Link }): ReactElement {
         />
       </ListGroup>
       <DateTimeField
-        label="Another time"
+        label="Time of visit"
+        placeholder="Now"
         value={at}
         onChange={setAt}
         getInitialDate={() => new Date()}

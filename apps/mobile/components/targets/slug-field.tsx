@@ -46,7 +46,11 @@ function AvailabilityIndicator({ availability }: { availability: SlugAvailabilit
   return (
     <View aria-live="polite" className="w-11 items-center">
       {availability === "checking" && (
-        <ActivityIndicator aria-label="Checking availability" color={spinnerColor} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Checking availability"
+          color={spinnerColor}
+        />
       )}
       {availability === "available" && (
         <View accessible role="img" aria-label="Available">

@@ -1,6 +1,7 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog"
 import { type ReactElement, useEffect } from "react"
-import { Keyboard, View } from "react-native"
+import { Keyboard, ScrollView, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Button } from "./button"
 import { useOverlayHostName, WindowOverlay } from "./overlay"
@@ -26,14 +27,24 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
+  const insets = useSafeAreaInsets()
   useEffect(() => Keyboard.dismiss(), [])
   return (
     <AlertDialog.Root open onOpenChange={onCancel} style={{ position: "absolute" }}>
       <AlertDialog.Portal hostName={useOverlayHostName()}>
         <WindowOverlay isModal>
-          <View className="absolute inset-0 z-[10000] items-center justify-center bg-scrim p-6">
-            <AlertDialog.Content style={{ maxWidth: "100%" }}>
-              <View className="w-80 max-w-full gap-2 rounded-3xl border border-border bg-background p-5">
+          <ScrollView
+            alwaysBounceVertical={false}
+            className="absolute inset-0 z-[10000] bg-scrim"
+            contentContainerClassName="grow items-center justify-center px-6"
+            contentContainerStyle={{
+              paddingTop: insets.top + 24,
+              paddingBottom: insets.bottom + 24,
+            }}
+            keyboardShouldPersistTaps="handled"
+          >
+            <AlertDialog.Content style={{ width: "100%", maxWidth: 320 }}>
+              <View className="gap-2 rounded-3xl border border-border bg-background p-5">
                 <AlertDialog.Title asChild>
                   <Text variant="headline">{title}</Text>
                 </AlertDialog.Title>
@@ -50,7 +61,7 @@ export function ConfirmDialog({
                 <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
               </View>
             </AlertDialog.Content>
-          </View>
+          </ScrollView>
         </WindowOverlay>
       </AlertDialog.Portal>
     </AlertDialog.Root>

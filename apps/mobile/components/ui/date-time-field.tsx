@@ -1,10 +1,13 @@
+import CalendarPlus from "lucide-react-native/icons/calendar-plus"
 import X from "lucide-react-native/icons/x"
 import type { ReactElement } from "react"
-import { View } from "react-native"
+import { Pressable, View } from "react-native"
 
 import { useServices } from "@/hooks/use-services"
 
-import { Button, IconButton } from "./button"
+import { IconButton } from "./button"
+import { Icon } from "./icon"
+import { Text } from "./text"
 import { FieldError, FieldLabel } from "./text-field"
 
 type DateTimeFieldProps = {
@@ -14,6 +17,8 @@ type DateTimeFieldProps = {
   onChange: (value: string | null) => void
   /** The time that the picker starts from. */
   getInitialDate: () => Date
+  /** What a null `value` means. */
+  placeholder?: string
   isRequired?: boolean
   error?: string
 }
@@ -23,6 +28,7 @@ export function DateTimeField({
   value,
   onChange,
   getInitialDate,
+  placeholder = "Not set",
   isRequired = false,
   error,
 }: DateTimeFieldProps): ReactElement {
@@ -32,27 +38,32 @@ export function DateTimeField({
   return (
     <View className="gap-1.5">
       <FieldLabel>{label}</FieldLabel>
-      <View className="min-h-11 flex-row items-center justify-between">
-        {value === null ? (
-          <Button
-            label={`Set ${name}`}
-            variant="secondary"
-            size="small"
-            onPress={() => changeDate(getInitialDate())}
-          />
-        ) : (
+      {value === null ? (
+        <Pressable
+          role="button"
+          aria-label={`Set ${name}`}
+          className="min-h-12 flex-row items-center gap-2 rounded-lg border-[1.5px] border-border px-3 active:bg-surface"
+          onPress={() => changeDate(getInitialDate())}
+        >
+          <Text variant="muted" className="flex-1 pl-0.5 text-[16px]">
+            {placeholder}
+          </Text>
+          <Icon icon={CalendarPlus} color="muted-foreground" />
+        </Pressable>
+      ) : (
+        <View className="min-h-12 flex-row items-center justify-between">
           <DateTimePicker label={label} value={new Date(value)} onChange={changeDate} />
-        )}
-        {value !== null && !isRequired && (
-          <IconButton
-            label={`Remove ${name}`}
-            icon={X}
-            size={18}
-            color="muted-foreground"
-            onPress={() => onChange(null)}
-          />
-        )}
-      </View>
+          {!isRequired && (
+            <IconButton
+              label={`Remove ${name}`}
+              icon={X}
+              size={18}
+              color="muted-foreground"
+              onPress={() => onChange(null)}
+            />
+          )}
+        </View>
+      )}
       <FieldError message={error} />
     </View>
   )

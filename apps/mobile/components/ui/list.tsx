@@ -57,6 +57,8 @@ export function IconTile({ icon }: { icon: LucideIcon }): ReactElement {
 
 type ListRowProps = {
   label: string
+  /** Cuts a longer label. */
+  labelLineCount?: number
   description?: string
   value?: string
   error?: string
@@ -73,6 +75,7 @@ type ListRowProps = {
 
 export function ListRow({
   label,
+  labelLineCount,
   description,
   value,
   error,
@@ -96,7 +99,11 @@ export function ListRow({
         leading
       )}
       <View className="min-w-[40%] flex-1">
-        <Text variant="label" className={isDestructive ? "text-destructive" : undefined}>
+        <Text
+          variant="label"
+          numberOfLines={labelLineCount}
+          className={isDestructive ? "text-destructive" : undefined}
+        >
           {label}
         </Text>
         {description ? <Text variant="caption">{description}</Text> : null}
@@ -107,7 +114,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text variant="caption" numberOfLines={1} className="max-w-[45%] shrink">
+        <Text variant="caption" numberOfLines={2} className="max-w-[45%] shrink text-right">
           {value}
         </Text>
       ) : null}
@@ -146,7 +153,8 @@ export function SwitchRow({ value, onValueChange, ...row }: SwitchRowProps): Rea
       {...row}
       trailing={
         <Switch
-          aria-label={row.label}
+          // Unlike `View`, the native switch does not read `aria-label`.
+          accessibilityLabel={row.label}
           value={value}
           disabled={row.disabled}
           trackColor={trackColor}

@@ -12,10 +12,13 @@ type PullToRefreshProps = Omit<RefreshControlProps, "refreshing" | "onRefresh"> 
 export function PullToRefresh({ onRefresh, ...props }: PullToRefreshProps): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false)
   const isOnline = useIsOnline()
+  const color = useThemeColor("muted-foreground")
   return (
     <RefreshControl
       {...props}
-      tintColor={useThemeColor("muted-foreground")}
+      tintColor={color}
+      colors={[color]}
+      progressBackgroundColor={useThemeColor("surface")}
       refreshing={isRefreshing && isOnline}
       onRefresh={() => {
         setIsRefreshing(true)

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactElement, ReactNode } from "react"
+import { ScrollView } from "react-native"
 
 import { useIsOnline } from "@/hooks/use-connectivity"
 import { ApiError } from "@/services/api/api-error"
@@ -26,10 +27,18 @@ export function QueryBoundary<Data>({
   const isOnline = useIsOnline()
   const isDeleted = query.error instanceof ApiError && query.error.status === 404
 
-  if (!isOnline && (query.data === undefined || query.isPlaceholderData)) return <OfflineState />
+  if (!isOnline && (query.data === undefined || query.isPlaceholderData)) {
+    return (
+      <ScrollableState>
+        <OfflineState />
+      </ScrollableState>
+    )
+  }
   if (query.data === undefined || isDeleted) {
     return query.error && !query.isFetching ? (
-      <ErrorState error={query.error} onRetry={() => query.refetch()} />
+      <ScrollableState>
+        <ErrorState error={query.error} onRetry={() => query.refetch()} />
+      </ScrollableState>
     ) : (
       skeleton
     )
@@ -40,11 +49,20 @@ export function QueryBoundary<Data>({
       {isOnline && query.error && (
         <Banner
           icon={TriangleAlert}
-          message="Couldn’t refresh. Pull down to retry."
+          message="Couldn’t refresh. This may be out of date."
           className="mx-4 mb-2"
         />
       )}
       {children(query.data)}
     </>
+  )
+}
+
+/** Keeps a state's action reachable with large text. */
+function ScrollableState({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      {children}
+    </ScrollView>
   )
 }

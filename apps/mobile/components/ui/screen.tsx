@@ -5,7 +5,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off"
 import Menu from "lucide-react-native/icons/menu"
 import X from "lucide-react-native/icons/x"
 import { type ReactElement, type ReactNode, type Ref, use } from "react"
-import { View } from "react-native"
+import { Keyboard, View } from "react-native"
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -46,11 +46,11 @@ export function Screen({ title, leading, actions, children }: ScreenProps): Reac
         <View className="min-w-11 flex-1">
           <IconButton
             {...LEADING_BUTTONS[leading]}
-            onPress={() =>
-              leading === "menu"
-                ? navigation.dispatch(DrawerActions.openDrawer())
-                : navigation.goBack()
-            }
+            onPress={() => {
+              Keyboard.dismiss()
+              if (leading === "menu") navigation.dispatch(DrawerActions.openDrawer())
+              else navigation.goBack()
+            }}
           />
         </View>
         {title ? (

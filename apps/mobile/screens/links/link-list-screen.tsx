@@ -17,7 +17,6 @@ import { Screen } from "@/components/ui/screen"
 import { SwipeableRow } from "@/components/ui/swipeable-row"
 import { useIsOnline } from "@/hooks/use-connectivity"
 import { type Link, type LinkFilters, useLinks } from "@/hooks/use-links"
-import { useToast } from "@/hooks/use-toast"
 
 const SORT_OPTIONS: Option<LinkFilters["sort"]>[] = [
   { value: undefined, label: "Newest first" },
@@ -29,7 +28,6 @@ const SORT_OPTIONS: Option<LinkFilters["sort"]>[] = [
 export function LinkListScreen(): ReactElement {
   const navigation = useNavigation()
   const isOnline = useIsOnline()
-  const { showError } = useToast()
   const [filters, setFilters] = useState<LinkFilters>({})
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false)
   const [linkToDelete, setLinkToDelete] = useState<Link | null>(null)
@@ -48,14 +46,12 @@ export function LinkListScreen(): ReactElement {
       <SwipeableRow
         id={link.id}
         onPress={() => navigation.navigate("LinkDetail", { linkId: link.id })}
-        onDelete={() =>
-          isOnline ? setLinkToDelete(link) : showError("You’re offline. Reconnect to delete.")
-        }
+        onDelete={() => setLinkToDelete(link)}
       >
         <LinkSummary link={link} />
       </SwipeableRow>
     ),
-    [navigation, isOnline, showError],
+    [navigation],
   )
 
   return (

@@ -60,6 +60,7 @@ function TimeFields({ form }: LinkFieldsProps): ReactElement {
     <>
       <DateTimeField
         label="Start"
+        placeholder="Right away"
         value={start.field.value}
         onChange={start.field.onChange}
         getInitialDate={getNextHour}
@@ -67,6 +68,7 @@ function TimeFields({ form }: LinkFieldsProps): ReactElement {
       />
       <DateTimeField
         label="End"
+        placeholder="Never"
         value={end.field.value}
         onChange={end.field.onChange}
         getInitialDate={() => addWeeks(start.field.value ?? getNextHour(), 1)}
