@@ -79,6 +79,7 @@ def app_factory(migrated_settings, dependencies):
     for runtime in runtimes:
         runtime.engine.dispose()
         runtime.redis.close()
+        runtime.pipelined_redis.close()
 
 
 @pytest.fixture

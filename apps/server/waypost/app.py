@@ -16,7 +16,6 @@ from waypost.auth import views as auth_views
 from waypost.auth.sessions import TOKEN_LIFETIME
 from waypost.config import Settings
 from waypost.dependencies import Dependencies
-from waypost.direct_redis import DirectRedis
 from waypost.errors import register_error_handlers
 from waypost.extensions import db, jwt, migrate
 from waypost.home import views as home_views
@@ -26,6 +25,7 @@ from waypost.links import views as link_views
 from waypost.media import views as media_views
 from waypost.pages import views as page_views
 from waypost.pages import visitor_views as page_visitor_views
+from waypost.pipelined_redis import PipelinedRedis
 from waypost.qr_codes import views as qr_code_views
 from waypost.redirects import views as redirect_views
 from waypost.redirects.middleware import RedirectMiddleware
@@ -73,7 +73,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     redis = _create_redis_client(settings)
     with app.app_context():
         runtime = Runtime(
-            settings, dependencies, redis, DirectRedis(redis.connection_pool), db.engine
+            settings, dependencies, redis, PipelinedRedis(redis.connection_pool), db.engine
         )
     app.extensions[EXTENSION_NAME] = runtime
 

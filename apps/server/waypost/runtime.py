@@ -9,7 +9,7 @@ from sqlalchemy import Engine
 
 from waypost.config import Settings
 from waypost.dependencies import Dependencies
-from waypost.direct_redis import DirectRedis
+from waypost.pipelined_redis import PipelinedRedis
 
 EXTENSION_NAME = "waypost"
 
@@ -19,7 +19,7 @@ class Runtime:
     settings: Settings
     dependencies: Dependencies
     redis: Redis
-    direct_redis: DirectRedis
+    pipelined_redis: PipelinedRedis
     engine: Engine
 
 

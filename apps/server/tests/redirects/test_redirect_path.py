@@ -91,7 +91,7 @@ def test_cache_fill_that_races_with_an_edit_is_discarded(owner, visitor, runtime
         owner.patch(f"/api/links/{link['id']}", json={"destination_url": "https://new.example/"})
         return stale_snapshot
 
-    fill_cache(runtime.direct_redis, "spring", load_then_edit)
+    fill_cache(runtime.pipelined_redis, "spring", load_then_edit)
     assert visitor.get("/spring").location == "https://new.example/"
 
 

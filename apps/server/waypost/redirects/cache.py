@@ -13,8 +13,8 @@ from contextlib import suppress
 import msgspec
 from redis import RedisError
 
-from waypost.direct_redis import DirectRedis
 from waypost.extensions import db
+from waypost.pipelined_redis import PipelinedRedis
 from waypost.redirects.snapshot import Snapshot
 from waypost.runtime import get_runtime
 
@@ -31,7 +31,7 @@ _SET_ALL_KEYS = "for _, key in ipairs(KEYS) do redis.call('SET', key, ARGV[1], '
 _decoder = msgspec.json.Decoder(Snapshot)
 
 
-def get_cached_snapshot(redis: DirectRedis, slug: str) -> Snapshot | None:
+def get_cached_snapshot(redis: PipelinedRedis, slug: str) -> Snapshot | None:
     """Return None on a miss, on a tombstone, and when Redis is unavailable."""
     try:
         value = redis.execute_command("GET", KEY_PREFIX + slug)
@@ -41,7 +41,7 @@ def get_cached_snapshot(redis: DirectRedis, slug: str) -> Snapshot | None:
 
 
 def fill_cache(
-    redis: DirectRedis, slug: str, load: Callable[[], Snapshot | None]
+    redis: PipelinedRedis, slug: str, load: Callable[[], Snapshot | None]
 ) -> Snapshot | None:
     """Call `load` and cache its result. Unknown slugs are not cached, which bounds the cache."""
     started_at = time.monotonic()

@@ -52,7 +52,7 @@ class RecentLinks:
         try:
             keys = (KEY_PREFIX + slug, STREAM_KEY)
             arguments = (value, EVENT_FIELD, msgspec.json.encode(event))
-            if self._runtime.direct_redis.execute_command(
+            if self._runtime.pipelined_redis.execute_command(
                 "EVAL", _APPEND_IF_UNCHANGED, len(keys), *keys, *arguments
             ):
                 return outcome

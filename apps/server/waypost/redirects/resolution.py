@@ -21,8 +21,8 @@ def find_snapshot(runtime: Runtime, slug: str) -> Snapshot | None:
             connection.execution_options(isolation_level="AUTOCOMMIT")
             return load_snapshot(connection, slug)
 
-    return get_cached_snapshot(runtime.direct_redis, slug) or fill_cache(
-        runtime.direct_redis, slug, load_from_database
+    return get_cached_snapshot(runtime.pipelined_redis, slug) or fill_cache(
+        runtime.pipelined_redis, slug, load_from_database
     )
 
 

@@ -14,7 +14,7 @@ EVENT_FIELD = b"event"
 def record_visit(runtime: Runtime, event: VisitEvent) -> None:
     """Append `event` to the stream, or store it directly when Redis is unavailable."""
     try:
-        runtime.direct_redis.execute_command(
+        runtime.pipelined_redis.execute_command(
             "XADD", STREAM_KEY, "*", EVENT_FIELD, msgspec.json.encode(event)
         )
     except RedisError:
