@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from pathlib import Path
 
 from apiflask import APIFlask
@@ -39,6 +40,8 @@ from waypost.visits.consumer import consume_visits_command
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_JSON_BODY_BYTES = 1_000_000
 CONNECTION_TIMEOUT_SECONDS = 3
+# At Python 3.11's default of 700, a large import spends a quarter of its time in the collector.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 BLUEPRINTS = [
     system_views.blueprint,
@@ -58,6 +61,7 @@ BLUEPRINTS = [
 
 
 def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = APIFlask(
         "waypost",
         title="Waypost API",

@@ -16,15 +16,16 @@ def normalize_web_url(text: str) -> str:
         url = URL(text)
     except ValueError:
         raise create_field_error("Enter a web address, like https://example.org") from None
-    if url.protocol not in ("http:", "https:"):
+    href = url.href
+    if not href.startswith(("http:", "https:")):
         raise create_field_error("Use an address that starts with http:// or https://")
-    if url.username or url.password:
+    if "@" in href and (url.username or url.password):
         raise create_field_error("Remove the user name and password from the address")
     if "" in url.hostname.removesuffix(".").split("."):
         raise create_field_error("Check the dots in the domain name")
-    if len(url.href) > MAX_URL_LENGTH:
+    if len(href) > MAX_URL_LENGTH:
         raise create_field_error("Use an address of at most 2,048 characters")
-    return url.href
+    return href
 
 
 WebUrl = Annotated[str, Field(max_length=MAX_URL_LENGTH), AfterValidator(normalize_web_url)]

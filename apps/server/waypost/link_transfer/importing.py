@@ -1,13 +1,13 @@
 """Imports links in one transaction, with a number of queries that does not grow with the file."""
 
 import json
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from itertools import chain
 from typing import Any
 from uuid import UUID, uuid4
 
 from psycopg import sql
-from sqlalchemy import ARRAY, Text, Uuid, any_, func, literal, select, text
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, cast, func, literal, select, text
 from sqlalchemy.dialects.postgresql import insert
 
 from waypost.extensions import db
@@ -51,7 +51,7 @@ def _select_new_items(items: list[ImportItem]) -> list[ImportItem]:
 
 
 def _skip_used_slugs(owner_id: UUID, items: list[ImportItem]) -> None:
-    slugs = any_(literal([item.slug for item in items if item.slug], ARRAY(Text)))
+    slugs = any_(_build_slug_array(item.slug for item in items if item.slug))
     # Not a join: right after a large import, the statistics are stale and its plan is unreliable.
     used_slugs = set(db.session.scalars(select(SlugRecord.slug).where(SlugRecord.slug == slugs)))
     own_links = db.session.execute(
@@ -96,42 +96,57 @@ def _skip_known_destinations(owner_id: UUID, items: list[ImportItem]) -> None:
             item.skip("duplicate", f"The same link as row {first_item.row_number}.")
 
 
-def _claim_slugs(owner_id: UUID, items: list[ImportItem]) -> dict[UUID, ImportItem]:
+def _claim_slugs(owner_id: UUID, items: list[ImportItem]) -> dict[str, ImportItem]:
     """Return the items that got a slug, by link id. Chosen slugs go before generated ones."""
-    named_items = {uuid4(): item for item in items if item.slug}
-    unnamed_items = {uuid4(): item for item in items if item.slug is None}
+    pending_items = [item for item in items if item.slug is None]
+    items_by_id, rejected_items = _insert_slugs(owner_id, [item for item in items if item.slug])
     # These slugs were free a moment ago, so another request has just claimed them.
-    for link_id in _insert_slugs(owner_id, named_items):
-        named_items.pop(link_id).skip("slug_taken", SLUG_TAKEN_MESSAGE)
-    pending_items = unnamed_items
+    for item in rejected_items:
+        item.skip("slug_taken", SLUG_TAKEN_MESSAGE)
+
     while pending_items:
-        for item in pending_items.values():
+        for item in pending_items:
             item.slug = generate_slug()
-        pending_items = _insert_slugs(owner_id, pending_items)
-    return named_items | unnamed_items
+        inserted_items_by_id, pending_items = _insert_slugs(owner_id, pending_items)
+        items_by_id |= inserted_items_by_id
+    return items_by_id
 
 
-def _insert_slugs(owner_id: UUID, items_by_id: dict[UUID, ImportItem]) -> dict[UUID, ImportItem]:
-    """Insert the items' slugs, and return the items whose slug was in use."""
-    link_ids = literal(list(items_by_id), ARRAY(Uuid))
-    slugs = literal([item.slug for item in items_by_id.values()], ARRAY(Text))
-    source = func.unnest(link_ids, slugs).table_valued("target_id", "slug").render_derived()
+def _insert_slugs(
+    owner_id: UUID, items: list[ImportItem]
+) -> tuple[dict[str, ImportItem], list[ImportItem]]:
+    """Return the items whose slug was inserted, by link id, and those whose slug was in use."""
     # A fixed order keeps two imports that share slugs from deadlocking.
-    records = select(source, literal("link"), literal(owner_id)).order_by(source.c.slug)
-    inserted_ids = db.session.scalars(
+    slugs = func.unnest(_build_slug_array(sorted(str(item.slug) for item in items)))
+    records = select(func.gen_random_uuid(), slugs, literal("link"), literal(owner_id))
+    # On the connection and with text ids, because the ORM and UUID objects double the time.
+    rows = db.session.connection().execute(
         insert(SlugRecord)
         .from_select(["target_id", "slug", "target_type", "owner_id"], records)
         .on_conflict_do_nothing()
-        .returning(SlugRecord.target_id)
+        .returning(SlugRecord.slug, cast(SlugRecord.target_id, Text).label("link_id"))
     )
-    return {link_id: items_by_id[link_id] for link_id in items_by_id.keys() - set(inserted_ids)}
+    ids_by_slug = {row.slug: row.link_id for row in rows.all()}
+    items_by_id, rejected_items = {}, []
+    for item in items:
+        # Two generated slugs can be equal, and only the first item gets the id.
+        if link_id := ids_by_slug.pop(str(item.slug), None):
+            items_by_id[link_id] = item
+        else:
+            rejected_items.append(item)
+    return items_by_id, rejected_items
 
 
-def _insert_links(owner_id: UUID, items_by_id: dict[UUID, ImportItem]) -> None:
+def _build_slug_array(slugs: Iterable[str]) -> ColumnElement[list[str]]:
+    """Send one string, which the driver encodes much faster than a list. No slug has a space."""
+    return func.string_to_array(" ".join(slugs), " ", type_=ARRAY(Text))
+
+
+def _insert_links(owner_id: UUID, items_by_id: dict[str, ImportItem]) -> None:
     now = get_current_time()
     link_rows = (
         {
-            **{name: value for name, value in item.fields.items() if name != "rules"},
+            **item.fields,
             "id": link_id,
             "owner_id": owner_id,
             "slug": item.slug,
@@ -144,7 +159,7 @@ def _insert_links(owner_id: UUID, items_by_id: dict[UUID, ImportItem]) -> None:
     rule_rows = (
         {"id": uuid4(), "link_id": link_id, "position": position, **rule}
         for link_id, item in items_by_id.items()
-        for position, rule in enumerate(item.fields["rules"] or [])
+        for position, rule in enumerate(item.rules)
     )
     _copy_rows(Link.__tablename__, link_rows)
     _copy_rows(TargetRule.__tablename__, rule_rows)

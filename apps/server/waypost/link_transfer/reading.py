@@ -11,6 +11,9 @@ from waypost.link_transfer.columns import Columns, InvalidFileError, match_colum
 from waypost.spreadsheets import unescape_cell
 
 MAX_ROW_COUNT = 50_000
+# A spreadsheet's size. Blank rows and cells count, because reading them takes time too.
+MAX_SHEET_ROW_COUNT = 1_048_576
+MAX_SHEET_COLUMN_COUNT = 16_384
 DELIMITERS = ",;\t|"
 # The header is looked for in this many rows, within this many characters.
 SAMPLE_ROW_COUNT = 50
@@ -58,7 +61,10 @@ def read_rows(data: bytes) -> list[SheetRow]:
 def _split_rows(text: str, delimiter: str, is_strict: bool) -> Iterator[list[str]]:
     """Yield each row's trimmed cells, without the empty ones at its end."""
     lines = io.StringIO(text, newline=None)
-    for row in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=is_strict):
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=is_strict)
+    for row_number, row in enumerate(reader, start=1):
+        if row_number > MAX_SHEET_ROW_COUNT or len(row) > MAX_SHEET_COLUMN_COUNT:
+            raise InvalidFileError("This file has more rows or columns than a spreadsheet holds.")
         cells = [cell.strip() for cell in row]
         while cells and not cells[-1]:
             cells.pop()

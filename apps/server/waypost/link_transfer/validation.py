@@ -1,6 +1,6 @@
 """Turns a sheet's rows into links, by the same rules as the link editor."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache, partial
@@ -38,6 +38,7 @@ class ImportItem:
     status: ImportStatus
     message: str | None
     fields: dict[str, Any]
+    rules: Sequence[dict[str, Any]] = ()
 
     def skip(self, status: ImportStatus, message: str) -> None:
         self.status, self.message = status, message
@@ -106,8 +107,9 @@ def _create_item(row: SheetRow, parsers: dict[str, Parser], now: datetime) -> Im
     if fields["slug"] and fields["slug"] != values["slug"]:
         notes.append(f"Saved in lower case. /{values['slug']} works too.")
     message = " ".join(notes) or None
+    rules = fields.pop("rules") or ()
     return ImportItem(
-        row.number, fields["slug"], fields["destination_url"], "created", message, fields
+        row.number, fields["slug"], fields["destination_url"], "created", message, fields, rules
     )
 
 

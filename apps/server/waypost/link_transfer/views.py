@@ -5,7 +5,7 @@ from waypost.auth.sessions import get_current_user_id, require_session
 from waypost.link_transfer.exporting import generate_link_rows
 from waypost.link_transfer.importing import import_links
 from waypost.link_transfer.schemas import LinkImportQuery, LinkImportReport, LinkImportUpload
-from waypost.rate_limits import RateLimit
+from waypost.rate_limits import ConcurrencyLimit, RateLimit
 from waypost.spreadsheets import create_csv_response
 
 blueprint = APIBlueprint("link_transfer", __name__, url_prefix="/api/links")
@@ -13,6 +13,8 @@ blueprint = APIBlueprint("link_transfer", __name__, url_prefix="/api/links")
 # A file of 20 MB, and its multipart envelope.
 MAX_IMPORT_BODY_BYTES = 20_000_000 + 10_000
 TRANSFERS = RateLimit("link_transfers", max_count=60, window_seconds=600)
+# The largest import takes seconds of the interpreter's time.
+CONCURRENT_IMPORTS = ConcurrencyLimit("concurrent_imports", max_count=2)
 
 
 @blueprint.before_request
@@ -29,7 +31,8 @@ def post_link_import(query: LinkImportQuery, upload: LinkImportUpload) -> LinkIm
     """Import links from a CSV file, and report what happened to each row."""
     owner_id = get_current_user_id()
     TRANSFERS.consume(str(owner_id))
-    return import_links(owner_id, upload.file.read(), query.dry_run)
+    with CONCURRENT_IMPORTS.acquire_slot():
+        return import_links(owner_id, upload.file.read(), query.dry_run)
 
 
 @blueprint.get("/export")
