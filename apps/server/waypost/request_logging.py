@@ -16,7 +16,7 @@ def configure_json_logging() -> None:
     handler.setFormatter(create_json_formatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
     # These libraries log outbound URLs, which hold users' input.
-    for name in ("httpx", "httpcore", "urllib3"):
+    for name in ("httpcore", "urllib3"):
         logging.getLogger(name).setLevel(logging.WARNING)
 
 

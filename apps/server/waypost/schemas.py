@@ -10,6 +10,7 @@ from pydantic import (
     BeforeValidator,
     ConfigDict,
     StringConstraints,
+    ValidationInfo,
     model_validator,
 )
 from pydantic_core import PydanticCustomError
@@ -66,6 +67,15 @@ def _convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def _check_end_after_start(end_at: datetime, info: ValidationInfo) -> datetime:
+    start_at = info.data.get("start_at")
+    if start_at and end_at <= start_at:
+        raise create_field_error("Choose an end that is after the start")
+    return end_at
+
+
 HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")]
 BlankAsNone = BeforeValidator(_convert_blank_to_none)
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
+# Declare it after the schema's `start_at`, which its validator reads.
+EndTimestamp = Annotated[Timestamp, AfterValidator(_check_end_after_start)]

@@ -13,6 +13,7 @@ from waypost.media.schemas import MediaPath
 from waypost.pages.embeds import parse_embed
 from waypost.schemas import (
     BlankAsNone,
+    EndTimestamp,
     RequestSchema,
     Timestamp,
     constrain_text,
@@ -141,17 +142,7 @@ class BlockFields(RequestSchema, from_attributes=True):
     id: UUID = Field(default_factory=uuid4, description="Generated if absent; unique in its page.")
     hidden: bool = False
     start_at: Timestamp | None = None
-    end_at: Timestamp | None = None
-
-    @field_validator("end_at")
-    @classmethod
-    def check_end_after_start(
-        cls, end_at: datetime | None, info: ValidationInfo
-    ) -> datetime | None:
-        start_at = info.data.get("start_at")
-        if start_at and end_at and end_at <= start_at:
-            raise create_field_error("Choose an end that is after the start")
-        return end_at
+    end_at: EndTimestamp | None = None
 
     def is_visible_at(self, now: datetime) -> bool:
         return not self.hidden and (self.start_at or now) <= now <= (self.end_at or now)

@@ -5,7 +5,13 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
-from waypost.schemas import RequestSchema, Timestamp, constrain_text, create_field_error
+from waypost.schemas import (
+    EndTimestamp,
+    RequestSchema,
+    Timestamp,
+    constrain_text,
+    create_field_error,
+)
 from waypost.urls import WebUrl, normalize_web_url
 
 QrTemplate = Literal["url", "text", "vcard", "wifi", "event", "location", "email", "sms", "phone"]
@@ -93,16 +99,9 @@ class WifiPayload(RequestSchema):
 class EventPayload(RequestSchema):
     title: Annotated[str, constrain_text(200, min_length=1)]
     start_at: Timestamp
-    end_at: Timestamp
+    end_at: EndTimestamp
     location: ShortText = ""
     description: LongText = ""
-
-    @field_validator("end_at")
-    @classmethod
-    def check_end_is_after_start(cls, end_at: Timestamp, info: ValidationInfo) -> Timestamp:
-        if "start_at" in info.data and end_at <= info.data["start_at"]:
-            raise create_field_error("Choose an end that is after the start")
-        return end_at
 
 
 class LocationPayload(RequestSchema):

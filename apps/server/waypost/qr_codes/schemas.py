@@ -2,15 +2,14 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, StringConstraints
+from pydantic import BeforeValidator, Field
 
 from waypost.media.schemas import MediaPath
 from waypost.pagination import ListQuery
 from waypost.qr_codes.models import ErrorCorrectionLevel, QrFrame, QrLinkState
 from waypost.qr_codes.payloads import QrPayload, QrTemplate
-from waypost.schemas import RequestSchema, ResponseSchema, constrain_text
+from waypost.schemas import HexColor, RequestSchema, ResponseSchema, constrain_text
 
-QrColor = Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")]
 QrName = Annotated[str, constrain_text(100, min_length=1)]
 # Documented as `QrPayload`. It is validated in `editing`, where a PATCH knows the stored template.
 PayloadObject = Annotated[
@@ -19,10 +18,10 @@ PayloadObject = Annotated[
 
 
 class QrCodeFields(RequestSchema):
-    fg: QrColor = "#000000"
-    fg2: QrColor | None = None
+    fg: HexColor = "#000000"
+    fg2: HexColor | None = None
     gradient_angle: int | None = Field(default=None, ge=0, le=360)
-    bg: QrColor = "#FFFFFF"
+    bg: HexColor = "#FFFFFF"
     logo_path: MediaPath | None = None
     ecc: ErrorCorrectionLevel = "M"
     frame: QrFrame = "none"
