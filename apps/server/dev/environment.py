@@ -5,7 +5,7 @@ import secrets
 from pathlib import Path
 from socket import AF_INET
 
-from werkzeug.serving import get_interface_ip
+import psutil
 
 DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data"
 DEFAULT_DATABASE_URL = "postgresql:///waypost_dev"
@@ -18,7 +18,7 @@ def apply_default_environment() -> None:
     host = environment.setdefault("HOST", "0.0.0.0")
     port = environment.setdefault("PORT", "8000")
     realtime_port = environment.setdefault("REALTIME_PORT", str(int(port) + 1))
-    public_host = get_interface_ip(AF_INET) if host == "0.0.0.0" else host
+    public_host = _find_lan_address() if host == "0.0.0.0" else host
     defaults = {
         "DATABASE_URL": DEFAULT_DATABASE_URL,
         "REDIS_URL": "redis://127.0.0.1:6379/0",
@@ -31,6 +31,23 @@ def apply_default_environment() -> None:
     }
     for name, value in defaults.items():
         environment.setdefault(name, value)
+
+
+def _find_lan_address() -> str:
+    """Return the address at which a phone on the same network reaches this machine."""
+    interface_stats = psutil.net_if_stats()
+    addresses = [
+        entry.address
+        for name, entries in psutil.net_if_addrs().items()
+        for entry in entries
+        if entry.family == AF_INET and "running" in interface_stats[name].flags
+    ]
+    # Wi-Fi networks mostly use the first two ranges, and container bridges the third.
+    for prefix in ("192.168.", "10.", "172."):
+        for address in addresses:
+            if address.startswith(prefix):
+                return address
+    return "127.0.0.1"
 
 
 def _get_or_create_secret() -> str:
