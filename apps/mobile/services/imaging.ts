@@ -1,5 +1,5 @@
 import { File } from "expo-file-system"
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
+import { ImageManipulator, SaveFormat, type SaveOptions } from "expo-image-manipulator"
 import type { View } from "react-native"
 import { captureRef } from "react-native-view-shot"
 
@@ -18,15 +18,24 @@ async function consumeTemporaryFile(uri: string): Promise<Uint8Array> {
   return bytes
 }
 
-export async function saveResizedPng(uri: string, size: number): Promise<string> {
+/** Saves a copy whose longer side is `size` pixels, and returns its URI. */
+export async function saveResizedImage(
+  uri: string,
+  size: number,
+  options: SaveOptions,
+): Promise<string> {
   const original = await ImageManipulator.manipulate(uri).renderAsync()
   const resized = await ImageManipulator.manipulate(original)
     .resize(original.width > original.height ? { width: size } : { height: size })
     .renderAsync()
-  const saved = await resized.saveAsync({ format: SaveFormat.PNG })
+  const saved = await resized.saveAsync(options)
   original.release()
   resized.release()
   return saved.uri
+}
+
+export function saveResizedPng(uri: string, size: number): Promise<string> {
+  return saveResizedImage(uri, size, { format: SaveFormat.PNG })
 }
 
 export const imaging: Imaging = {

@@ -1,9 +1,14 @@
 import { File, Paths } from "expo-file-system"
+import { ImageManipulator } from "expo-image-manipulator"
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker"
 import { Asset, requestPermissionsAsync } from "expo-media-library"
 
 import { photoLibrary } from "./photo-library"
 
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}))
 jest.mock("expo-image-picker")
 jest.mock("expo-media-library", () => ({
   Asset: { create: jest.fn() },
@@ -17,6 +22,18 @@ function setPermission(granted: boolean) {
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted } as never)
 }
 
+function createCacheFile(name: string) {
+  const file = new File(Paths.cache, name)
+  file.write(new Uint8Array([7, 8]))
+  return file
+}
+
+function setResizedUri(uri: string) {
+  const image = { saveAsync: async () => ({ uri }), release: jest.fn() }
+  const context = { resize: jest.fn().mockReturnThis(), renderAsync: async () => image }
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never)
+}
+
 beforeEach(() => {
   jest.clearAllMocks()
   setPermission(true)
@@ -24,14 +41,31 @@ beforeEach(() => {
 })
 
 test("a picked image gives the bytes of its file", async () => {
-  const file = new File(Paths.cache, "picked.jpg")
-  file.write(new Uint8Array([7, 8]))
-  const assets = [{ uri: file.uri, width: 1, height: 1 }]
+  const assets = [{ uri: createCacheFile("picked.jpg").uri, width: 1, height: 1 }]
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets })
   const result = await photoLibrary.pickImage()
 
   expect(result.status === "picked" && [...(await result.image.readBytes())]).toEqual([7, 8])
 })
+
+test.each([
+  { mimeType: "image/jpeg", width: 5712, isOriginal: false, expectedName: "resized" },
+  { mimeType: "image/heic", width: 5712, isOriginal: false, expectedName: "resized" },
+  { mimeType: "image/jpeg", width: 2400, isOriginal: false, expectedName: "picked" },
+  { mimeType: "image/png", width: 5712, isOriginal: false, expectedName: "picked" },
+  { mimeType: "image/jpeg", width: 5712, isOriginal: true, expectedName: "picked" },
+])(
+  "$mimeType of width $width with isOriginal $isOriginal gives the $expectedName file",
+  async ({ mimeType, width, isOriginal, expectedName }) => {
+    setResizedUri(createCacheFile("resized").uri)
+    const assets = [{ uri: createCacheFile("picked").uri, mimeType, width, height: 1 }]
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets })
+
+    expect(await photoLibrary.pickImage({ isOriginal })).toMatchObject({
+      image: { uri: expect.stringContaining(expectedName) },
+    })
+  },
+)
 
 test("an original is requested without compression or conversion", async () => {
   await photoLibrary.pickImage({ isOriginal: true })

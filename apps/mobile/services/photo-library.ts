@@ -1,14 +1,20 @@
 import { File } from "expo-file-system"
+import { SaveFormat } from "expo-image-manipulator"
 import {
+  type ImagePickerAsset,
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode as RepresentationMode,
 } from "expo-image-picker"
 import { Asset, requestPermissionsAsync } from "expo-media-library"
 
+import { saveResizedImage } from "./imaging"
 import { type FileContents, writeCacheFile } from "./sharing"
 
 const JPEG_QUALITY = 0.8
+// Larger than any image that the server keeps.
+const MAX_PHOTO_PIXEL_COUNT = 2400
+const PHOTO_MIME_TYPE_PATTERN = /^image\/(jpeg|hei[cf])$/
 
 export type PickedImage = {
   uri: string
@@ -21,7 +27,7 @@ export type PickedImage = {
 }
 
 export type PickImageOptions = {
-  /** Returns the file's bytes unchanged, with their metadata, instead of a compressed copy. */
+  /** Returns the file's bytes unchanged, with their metadata, instead of a smaller copy. */
   isOriginal?: boolean
 }
 
@@ -33,6 +39,17 @@ export type PickImageResult =
 export type PhotoLibrary = {
   pickImage: (options?: PickImageOptions) => Promise<PickImageResult>
   saveImage: (file: FileContents) => Promise<"saved" | "denied">
+}
+
+/** A 24-megapixel photo exceeds the upload limit. Other formats are kept, for their transparency. */
+async function downscalePhoto(
+  asset: ImagePickerAsset,
+): Promise<{ uri: string; mimeType?: string }> {
+  const isLarge = Math.max(asset.width, asset.height) > MAX_PHOTO_PIXEL_COUNT
+  if (!isLarge || !PHOTO_MIME_TYPE_PATTERN.test(asset.mimeType ?? "")) return asset
+  const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY }
+  const uri = await saveResizedImage(asset.uri, MAX_PHOTO_PIXEL_COUNT, options)
+  return { uri, mimeType: "image/jpeg" }
 }
 
 export const photoLibrary: PhotoLibrary = {
@@ -48,7 +65,7 @@ export const photoLibrary: PhotoLibrary = {
     const asset = assets?.[0]
     if (!asset) return { status: "cancelled" }
 
-    const { uri, mimeType = "image/jpeg" } = asset
+    const { uri, mimeType = "image/jpeg" } = isOriginal ? asset : await downscalePhoto(asset)
     const file = new File(uri)
     const name = asset.fileName ?? file.name
     // React Native's FormData streams a file from its URI.

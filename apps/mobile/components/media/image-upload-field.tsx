@@ -88,7 +88,7 @@ export function ImageUploadField({
               <ProgressBar label="Upload" progress={progress} />
             ) : (
               <Text variant="caption">
-                {isOnline ? "From your photos, under 5 MB" : "Needs a connection"}
+                {isOnline ? "From your photos, under\u00A05\u00A0MB" : "Needs a connection"}
               </Text>
             )}
           </View>
