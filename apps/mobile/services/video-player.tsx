@@ -7,7 +7,7 @@ export type VideoPlayerProps = { label: string; url: string }
 export function VideoPlayer({ label, url }: VideoPlayerProps): ReactElement {
   return (
     <VideoView
-      aria-label={label}
+      accessibilityLabel={label}
       player={useVideoPlayer(url)}
       // Android's default surface ignores the parent's rounded corners and transforms.
       surfaceType="textureView"

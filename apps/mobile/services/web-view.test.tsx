@@ -34,3 +34,7 @@ test("a pressed link is reported instead of loaded", () => {
   expect(props.onShouldStartLoadWithRequest({ url: "https://example.org/" })).toBe(false)
   expect(onLinkPress).toHaveBeenCalledWith("https://example.org/")
 })
+
+test("markup scrolls inside a scroll view", () => {
+  expect(renderNativeProps({ label: "Page", html: "<p>Hi</p>" }).nestedScrollEnabled).toBe(true)
+})

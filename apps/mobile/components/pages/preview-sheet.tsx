@@ -1,11 +1,13 @@
 import Info from "lucide-react-native/icons/info"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
 import { Banner } from "@/components/ui/banner"
+import { ErrorState } from "@/components/ui/empty-state"
 import { QueryBoundary } from "@/components/ui/query-boundary"
 import { Sheet } from "@/components/ui/sheet"
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton"
+import { useOpenUrl } from "@/hooks/use-open-url"
 import { useDraftPreview } from "@/hooks/use-page-preview"
 import { useServices } from "@/hooks/use-services"
 import { formatQuantity } from "@/lib/format"
@@ -17,7 +19,6 @@ export function PreviewSheet({
   unfinishedBlockCount,
   onClose,
 }: PreviewContent & { onClose: () => void }): ReactElement {
-  const { WebView, browser } = useServices()
   const query = useDraftPreview(content)
   return (
     <Sheet isOpen isFullHeight title="Preview" onClose={onClose}>
@@ -30,10 +31,26 @@ export function PreviewSheet({
       )}
       <View className="mb-4 flex-1 overflow-hidden rounded-2xl border border-border">
         <QueryBoundary query={query} skeleton={<PageSkeleton />}>
-          {({ url }) => <WebView label="Page preview" url={url} onLinkPress={browser.openInApp} />}
+          {({ url }) => <PreviewPage url={url} />}
         </QueryBoundary>
       </View>
     </Sheet>
+  )
+}
+
+function PreviewPage({ url }: { url: string }): ReactElement {
+  const { WebView } = useServices()
+  const openUrl = useOpenUrl()
+  const [hasFailed, setHasFailed] = useState(false)
+
+  if (hasFailed) return <ErrorState error={null} onRetry={() => setHasFailed(false)} />
+  return (
+    <WebView
+      label="Page preview"
+      url={url}
+      onLinkPress={openUrl}
+      onError={() => setHasFailed(true)}
+    />
   )
 }
 

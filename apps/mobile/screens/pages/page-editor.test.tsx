@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
 
 import { getPresetTheme } from "@/lib/pages/theme"
 import { createPageContext, openPageEditor, type PageTestContext, savePage } from "@/testing/pages"
@@ -89,6 +89,26 @@ test("Preview of a changed page shows the unsaved content", async () => {
   await pressButton("Preview")
 
   expect(await screen.findByLabelText("Page preview")).toHaveTextContent(/Renamed/)
+})
+
+test("an email link in the preview opens outside the in-app browser", async () => {
+  const { services } = await openEditor()
+  services.browser.openInApp = () => Promise.reject(new Error("url must be http or https"))
+  await editProfile("Title", "Renamed")
+  await pressButton("Preview")
+  fireEvent(await screen.findByLabelText("Page preview"), "linkPress", "mailto:a@example.org")
+
+  expect(services.browser.openedUrls).toEqual(["mailto:a@example.org"])
+})
+
+test("a preview that fails to load can be retried", async () => {
+  await openEditor()
+  await editProfile("Title", "Renamed")
+  await pressButton("Preview")
+  fireEvent(await screen.findByLabelText("Page preview"), "error")
+  await pressButton("Retry")
+
+  expect(await screen.findByLabelText("Page preview")).toBeOnTheScreen()
 })
 
 test("saving is disabled offline", async () => {
