@@ -5,11 +5,21 @@ import { createLogoPng, pickPhotoWithButton, scanWithCamera } from "../support/q
 import { captureScreen } from "../support/screenshots"
 import { createUniqueSlug, getDemoAccount } from "../support/server"
 
-test("QR list and editor", async ({ page }) => {
+const LONG_PRESS_MILLISECONDS = 800
+
+test("QR list and editor", async ({ page, context }) => {
   await openApp(page, await getDemoAccount())
   await openTab(page, "QR codes")
   await expect(page.getByText("Guest Wi-Fi")).toBeVisible()
   await captureScreen(page, "qr-list")
+
+  await page.getByRole("button", { name: /Table menu/ }).click({ delay: LONG_PRESS_MILLISECONDS })
+  await captureScreen(page, "qr-delete")
+  await pressButton(page, "Cancel")
+
+  await context.setOffline(true)
+  await captureScreen(page, "qr-list-offline")
+  await context.setOffline(false)
 
   await pressButton(page, /Guest Wi-Fi/)
   await expect(page.getByText(/^Scans well/)).toBeVisible()
@@ -39,6 +49,12 @@ test("new QR code", async ({ page, account, context }) => {
 
   await pressButton(page, "Create")
   await captureScreen(page, "qr-editor-new")
+
+  await openTab(page, "Colours")
+  await pressButton(page, /Error correction/)
+  await captureScreen(page, "qr-error-correction-sheet")
+  await pressButton(page, "Done")
+  await openTab(page, "Content")
 
   await pressButton(page, "Event")
   await pressButton(page, "Save")

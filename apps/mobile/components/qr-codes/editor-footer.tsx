@@ -40,7 +40,7 @@ export function EditorFooter({
     return (
       <View className="min-h-13 w-13 items-center justify-center rounded-xl bg-surface">
         {pendingTarget === target ? (
-          <ActivityIndicator aria-label="Making the image" />
+          <ActivityIndicator accessible accessibilityLabel="Making the image" />
         ) : (
           <IconButton
             label={label}

@@ -1,3 +1,4 @@
+import { Image } from "expo-image"
 import FileDown from "lucide-react-native/icons/file-down"
 import Printer from "lucide-react-native/icons/printer"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
@@ -12,14 +13,12 @@ import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { FieldLabel } from "@/components/ui/text-field"
 import { useQrExport } from "@/hooks/use-qr-export"
+import { useQrThumbnail } from "@/hooks/use-qr-thumbnail"
 import type { RenderPng } from "@/hooks/use-scan-check"
 import { formatCount, formatQuantity } from "@/lib/format"
-import { type QrArtwork, SAMPLE_TEXT } from "@/lib/qr/design"
-import { getFrameLayout } from "@/lib/qr/frame"
+import type { QrArtwork } from "@/lib/qr/design"
 import { layOutSheet, type Paper, type SheetLayout } from "@/lib/qr/print-sheet"
 import { getMinPrintCentimetres } from "@/lib/qr/scan-check"
-
-import { QrImage } from "./qr-image"
 
 const PAPER_OPTIONS = [
   { value: "A4", label: "A4" },
@@ -28,8 +27,6 @@ const PAPER_OPTIONS = [
 const WIDTH_OPTIONS = [2, 3, 5, 8, 12, 16].map((value) => ({ value, label: `${value} cm` }))
 const DEFAULT_CENTIMETRES = 5
 const PREVIEW_HEIGHT = 170
-// A copy is drawn at this size and scaled, because a frame thinner than a pixel is drawn unevenly.
-const COPY_SIZE = 200
 
 type PrintSheetProps = {
   name: string
@@ -41,6 +38,7 @@ type PrintSheetProps = {
 /** It is open while it is mounted. */
 export function PrintSheet({ name, artwork, renderPng, onClose }: PrintSheetProps): ReactElement {
   const { exportCode, pendingTarget } = useQrExport(renderPng)
+  const thumbnailUrl = useQrThumbnail(artwork, renderPng)
   const minCentimetres = getMinPrintCentimetres(artwork)
   const [paper, setPaper] = useState<Paper>("A4")
   const [centimetres, setCentimetres] = useState(
@@ -66,7 +64,7 @@ export function PrintSheet({ name, artwork, renderPng, onClose }: PrintSheetProp
   return (
     <Sheet title="Print sheet" isOpen onClose={onClose}>
       <View className="items-center gap-2 rounded-2xl bg-surface p-3">
-        <PagePreview artwork={artwork} layout={layout} />
+        <PagePreview imageUrl={thumbnailUrl} layout={layout} />
         <Text variant="caption" className="text-center">
           {formatQuantity(layout.positions.length, "code")} on the page. Print at 100%.
         </Text>
@@ -90,36 +88,33 @@ export function PrintSheet({ name, artwork, renderPng, onClose }: PrintSheetProp
   )
 }
 
-function PagePreview({
-  artwork,
-  layout,
-}: {
-  artwork: QrArtwork
-  layout: SheetLayout
-}): ReactElement {
-  const scale = PREVIEW_HEIGHT / layout.page.height
-  const size = (layout.image.width * scale) / getFrameLayout(artwork).width
-  // A page holds up to 70 copies, and a dense code is slow to draw.
-  const sample = { ...artwork, text: SAMPLE_TEXT, ecc: "L" as const }
+type PagePreviewProps = { imageUrl: string | undefined; layout: SheetLayout }
+
+/** A page holds up to 70 copies. They share one image, because each SVG takes its own bitmap. */
+function PagePreview({ imageUrl, layout }: PagePreviewProps): ReactElement {
+  const { page, image, positions } = layout
+  const scale = PREVIEW_HEIGHT / page.height
   return (
     <View
       aria-hidden
       className="overflow-hidden rounded-sm border border-border bg-white"
-      style={{ width: layout.page.width * scale, height: PREVIEW_HEIGHT }}
+      style={{ width: page.width * scale, height: PREVIEW_HEIGHT }}
     >
-      {layout.positions.map(({ x, y }, index) => (
-        <View
+      {positions.map(({ x, y }, index) => (
+        <Image
           key={index}
-          className="absolute"
+          source={imageUrl}
+          alt=""
+          // The image can hold a Wi-Fi password.
+          cachePolicy="memory"
           style={{
+            position: "absolute",
             left: x * scale,
             top: y * scale,
-            transformOrigin: "top left",
-            transform: [{ scale: size / COPY_SIZE }],
+            width: image.width * scale,
+            height: image.height * scale,
           }}
-        >
-          <QrImage artwork={sample} size={COPY_SIZE} />
-        </View>
+        />
       ))}
     </View>
   )

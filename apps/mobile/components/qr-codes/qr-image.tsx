@@ -21,6 +21,8 @@ const FRAME_RADIUS = 0.09
 const MAX_CAPTION_FONT_SIZE = 0.08
 // The caption's font size is at most this, divided by its character count.
 const CAPTION_WIDTH = 1.45
+// A multiple of the font size.
+const CAPTION_LINE_HEIGHT = 1.3
 
 type QrImageProps = {
   /** Its text must fit in a code: see `getExcessByteCount`. */
@@ -95,6 +97,7 @@ export function QrSymbol({ artwork, size, logoEvents }: QrImageProps): ReactElem
         >
           <Image
             source={logo_url}
+            recyclingKey={logo_url}
             alt=""
             contentFit="contain"
             loading="eager"
@@ -130,7 +133,8 @@ function Caption({ artwork, size }: QrImageProps): ReactElement {
         className="text-center font-semibold"
         style={{
           fontSize,
-          lineHeight: size * (layout.captionHeight - layout.border),
+          // A line as high as the band can exceed it by rounding, which shrinks the text to nothing.
+          lineHeight: fontSize * CAPTION_LINE_HEIGHT,
           color: frame === "outline" ? fg : getReadableTextColor(fg),
         }}
       >

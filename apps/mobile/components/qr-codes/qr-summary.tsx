@@ -16,9 +16,9 @@ import { TEMPLATES } from "./templates"
 const THUMBNAIL_SIZE = 54
 
 const LINK_BADGES = {
-  connected: { label: "trackable", tone: "accent" },
-  renamed: { label: "link renamed", tone: "warning" },
-  deleted: { label: "broken", tone: "destructive" },
+  connected: { label: "Trackable", tone: "accent" },
+  renamed: { label: "Link renamed", tone: "warning" },
+  deleted: { label: "Broken", tone: "destructive" },
 } as const
 
 /** The content of a code's list row. */

@@ -93,6 +93,8 @@ export function WifiFields(): ReactElement {
           label="Password"
           hint="Anyone who scans the code can read it."
           autoComplete="off"
+          // Any other iOS keyboard types ’ for ' and — for --, which changes the password.
+          keyboardType="ascii-capable"
           {...VERBATIM_INPUT_PROPS}
         />
       )}

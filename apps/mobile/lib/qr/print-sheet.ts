@@ -1,4 +1,6 @@
 // A page of copies of one code. Lengths are in millimetres.
+import { fromByteArray } from "base64-js"
+
 import type { PrintDocument } from "@/services/printer"
 
 import type { QrDesign } from "./design"
@@ -44,7 +46,6 @@ export function createPrintDocument(
   { page, image, positions }: SheetLayout,
   png: Uint8Array,
 ): PrintDocument {
-  const base64 = btoa(Array.from(png, (byte) => String.fromCharCode(byte)).join(""))
   const html = `<!doctype html>
 <style>
   @page { size: ${page.width}mm ${page.height}mm; margin: 0 }
@@ -53,10 +54,14 @@ export function createPrintDocument(
 </style>
 <svg viewBox="0 0 ${page.width} ${page.height - MARGIN / 2}">
   <defs>
-    <image id="code" width="${image.width}" height="${image.height}" href="data:image/png;base64,${base64}"/>
+    <image id="code" width="${image.width}" height="${image.height}" href="${convertToPngDataUrl(png)}"/>
   </defs>
   ${positions.map(({ x, y }) => `<use href="#code" x="${x}" y="${y}"/>`).join("")}
 </svg>`
   const convertToPoints = (length: number) => Math.round(length * POINTS_PER_MILLIMETRE)
   return { name, html, width: convertToPoints(page.width), height: convertToPoints(page.height) }
+}
+
+export function convertToPngDataUrl(png: Uint8Array): string {
+  return `data:image/png;base64,${fromByteArray(png)}`
 }

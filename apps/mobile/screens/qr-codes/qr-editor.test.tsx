@@ -89,6 +89,13 @@ test("Share PNG works offline", async () => {
   await waitFor(() => expect(services.sharing.files).toMatchObject([{ name: "example-org.png" }]))
 })
 
+test("the Wi-Fi password field has the keyboard without smart punctuation", async () => {
+  await openNewCode()
+  await pressButton("Wi-Fi")
+
+  expect(screen.getByLabelText("Password")).toHaveProp("keyboardType", "ascii-capable")
+})
+
 test("a denied Save to photos offers the system settings", async () => {
   const { services } = await openNewCode()
   services.photoLibrary.isDenied = true

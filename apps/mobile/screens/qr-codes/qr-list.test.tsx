@@ -25,5 +25,5 @@ test("a code whose link was deleted is marked as broken", async () => {
   renderApp(context)
   await openTab("QR codes")
 
-  expect(await screen.findByText("broken")).toBeOnTheScreen()
+  expect(await screen.findByText("Broken")).toBeOnTheScreen()
 })
