@@ -23,7 +23,6 @@ function ThemeBackground({
 }): ReactElement {
   return (
     <LinearGradient
-      aria-hidden
       colors={[theme.bg, theme.bg2 ?? theme.bg]}
       {...getGradientPoints(theme.gradient_angle)}
       style={[{ alignItems: "center", justifyContent: "center" }, style]}
@@ -86,7 +85,7 @@ function ThemeButton({ theme, height, label }: ThemeButtonProps): ReactElement {
 /** A miniature page: a sample of the font above two buttons. */
 export function ThemeThumbnail({ theme }: { theme: PageTheme }): ReactElement {
   return (
-    <View className="overflow-hidden rounded-lg border border-border">
+    <View aria-hidden className="overflow-hidden rounded-lg border border-border">
       <ThemeBackground theme={theme} style={{ width: 76, height: 100, padding: 10, gap: 6 }}>
         <ThemeText theme={theme} size={24}>
           Aa
@@ -101,7 +100,7 @@ export function ThemeThumbnail({ theme }: { theme: PageTheme }): ReactElement {
 /** The page's title and one button, in its theme. */
 export function ThemeSample({ theme, title }: { theme: PageTheme; title: string }): ReactElement {
   return (
-    <View className="overflow-hidden rounded-2xl border border-border">
+    <View aria-hidden className="overflow-hidden rounded-2xl border border-border">
       <ThemeBackground
         theme={theme}
         style={{ paddingVertical: 18, paddingHorizontal: 32, gap: 10 }}

@@ -8,8 +8,8 @@ import { PermissionDenied } from "@/components/media/permission-denied"
 import { IconTile, ListGroup, ListRow } from "@/components/ui/list"
 import { FieldError, FieldLabel } from "@/components/ui/text-field"
 import { useImagePicker } from "@/hooks/use-image-picker"
+import { formatByteCount } from "@/lib/tools/byte-count"
 import type { ImageField, InputImage } from "@/lib/tools/fields"
-import { formatByteCount } from "@/lib/tools/text-size"
 
 import type { FieldInputProps } from "./field-input-props"
 

@@ -1,10 +1,11 @@
-// What the tool screen shows in place of a result.
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import type { ReactElement } from "react"
 import { ActivityIndicator, View } from "react-native"
 
 import { EmptyState } from "@/components/ui/empty-state"
 import { Icon } from "@/components/ui/icon"
+// What the tool screen shows in place of a result.
+import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { useThemeColor } from "@/hooks/use-theme-color"
 import type { ToolId } from "@/lib/tools/registry"
@@ -30,24 +31,22 @@ export function IdleStatus({ tool }: { tool: FormTool<ToolId> }): ReactElement {
 /** `progress` is in [0, 1], or null if it is unknown. */
 export function PendingStatus({ progress }: { progress: number | null }): ReactElement {
   const color = useThemeColor("muted-foreground")
-  const percentage = progress === null ? undefined : Math.round(progress * 100)
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Working"
-      aria-valuenow={percentage}
-      className="min-h-32 items-center justify-center gap-3 rounded-2xl bg-surface p-6"
-    >
-      {percentage === undefined ? (
-        <ActivityIndicator aria-hidden color={color} />
+    <View className="min-h-32 items-center justify-center gap-3 rounded-2xl bg-surface p-6">
+      {progress === null ? (
+        <ActivityIndicator
+          accessible
+          role="progressbar"
+          accessibilityLabel="Working"
+          color={color}
+        />
       ) : (
-        <View className="h-1.5 w-40 overflow-hidden rounded-full bg-surface-raised">
-          <View className="h-full bg-accent" style={{ width: `${percentage}%` }} />
+        <View className="w-40">
+          <ProgressBar label="Working" progress={progress} />
         </View>
       )}
-      <Text variant="caption" className="tabular-nums">
-        {percentage === undefined ? "Working…" : `${percentage}%`}
+      <Text aria-hidden variant="caption" className="tabular-nums">
+        {progress === null ? "Working…" : `${Math.round(progress * 100)}%`}
       </Text>
     </View>
   )

@@ -8,8 +8,9 @@ import { IconButton } from "@/components/ui/button"
 import { TextField, URL_INPUT_PROPS } from "@/components/ui/text-field"
 import { useServices } from "@/hooks/use-services"
 import { useToast } from "@/hooks/use-toast"
+import { truncateText } from "@/lib/text"
+import { formatByteCount } from "@/lib/tools/byte-count"
 import type { TextField as TextFieldDefinition, TextFormat } from "@/lib/tools/fields"
-import { formatByteCount, truncateText } from "@/lib/tools/text-size"
 
 import type { FieldInputProps } from "./field-input-props"
 
@@ -21,8 +22,9 @@ const VERBATIM_PROPS = { autoCapitalize: "none", autoCorrect: false, spellCheck:
 const INPUT_PROPS: Record<TextFormat, TextInputProps> = {
   line: {},
   prose: { multiline: true },
-  // Turning off spellCheck and autoCorrect also keeps iOS from curling quotes.
   code: { ...VERBATIM_PROPS, multiline: true },
+  // React Native has no other way to keep iOS from typing “ for " and — for --.
+  source: { ...VERBATIM_PROPS, multiline: true, keyboardType: "ascii-capable" },
   word: VERBATIM_PROPS,
   url: URL_INPUT_PROPS,
   address: URL_INPUT_PROPS,
@@ -68,7 +70,9 @@ export function TextInput({
       onChangeText={onChange}
       error={fieldState.error?.message}
       hint={isEditable ? (hint ?? limitHint) : "Too long to edit here. Run uses all of it."}
-      inputClassName={format === "code" ? "font-mono text-[14px]" : undefined}
+      inputClassName={
+        format === "code" || format === "source" ? "font-mono text-[14px]" : undefined
+      }
       trailing={
         <IconButton
           {...button}

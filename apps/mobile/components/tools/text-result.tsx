@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text"
 import { useServices } from "@/hooks/use-services"
 import { useIsSignedIn } from "@/hooks/use-session"
 import { useToast } from "@/hooks/use-toast"
-import { truncateText } from "@/lib/tools/text-size"
+import { truncateText } from "@/lib/text"
 
 const MAX_SHOWN_LENGTH = 3000
 

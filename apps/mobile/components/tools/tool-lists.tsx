@@ -31,7 +31,7 @@ export function ToolTiles({ tools, onOpen }: ToolListProps): ReactElement {
   return (
     <View className="-m-1 flex-row flex-wrap">
       {tools.map((tool) => (
-        <View key={tool.id} className="w-1/3 p-1">
+        <View key={tool.id} className="w-[33.33%] p-1">
           <Pressable
             role="button"
             className="min-h-22 grow justify-between gap-3 rounded-2xl bg-surface p-3 active:bg-surface-raised"

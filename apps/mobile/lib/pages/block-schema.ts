@@ -1,6 +1,7 @@
-// The rules of each block's form. The input is what was typed, and the output is the API's block.
 import { z } from "zod"
 
+// The rules of each block's form. The input is what was typed, and the output is the API's block.
+import { emailSchema } from "@/lib/schemas/email"
 import { allowBlank, createTextSchema, webUrlSchema } from "@/lib/schemas/fields"
 
 import { getEmbedProvider } from "./embeds"
@@ -9,10 +10,6 @@ import { expandUsername, SOCIAL_NETWORK_IDS } from "./social-networks"
 export const MAX_PROFILE_COUNT = 12
 
 const optionalTextSchema = allowBlank(createTextSchema(200))
-const emailSchema = createTextSchema(254).regex(
-  /^[^\s@]+@[^\s@]+\.[^\s@.]+$/,
-  "Enter an email address, like name@example.org",
-)
 const phoneSchema = createTextSchema(32).regex(
   /^\+?([ ()./-]*\d){3,}[ ()./-]*$/,
   "Enter a phone number, like +44 20 7946 0000",

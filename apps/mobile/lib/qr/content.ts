@@ -1,14 +1,12 @@
-// The fields of each template. The server applies the same rules.
 import { z } from "zod"
 
+// The fields of each template. The server applies the same rules.
+import { emailSchema } from "@/lib/schemas/email"
 import { allowBlank, createTextSchema, webUrlSchema } from "@/lib/schemas/fields"
+import { countUtf8Bytes } from "@/lib/text"
 
 const MAX_SSID_BYTE_COUNT = 32
 const PHONE_SEPARATOR_PATTERN = /[ ().\-/]/g
-
-export function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length
-}
 
 export function removePhoneSeparators(phone: string): string {
   return phone.replace(PHONE_SEPARATOR_PATTERN, "")
@@ -19,10 +17,6 @@ const longTextSchema = z.string().trim()
 const phoneSchema = createTextSchema(40).refine(
   (phone) => /^\+?\d{3,15}$/.test(removePhoneSeparators(phone)),
   "Enter a phone number, like +44 20 7946 0000",
-)
-const emailSchema = createTextSchema(254).regex(
-  /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/,
-  "Enter an email address, like name@example.org",
 )
 const timeSchema = z
   .string()
@@ -68,7 +62,7 @@ const wifiSchema = z
       .string()
       .min(1, "Enter the network’s name")
       .refine(
-        (ssid) => countBytes(ssid) <= MAX_SSID_BYTE_COUNT,
+        (ssid) => countUtf8Bytes(ssid) <= MAX_SSID_BYTE_COUNT,
         "That is too long for a network name",
       ),
     password: z.string().max(64, "Use at most 64 characters"),

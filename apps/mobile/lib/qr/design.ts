@@ -1,9 +1,8 @@
-// How a code looks, and the geometry that follows from it.
 import { create } from "qrcode"
 
+// How a code looks, and the geometry that follows from it.
+import { countUtf8Bytes } from "@/lib/text"
 import type { Schemas } from "@/services/api/types"
-
-import { countBytes } from "./content"
 
 export type QrDesign = Pick<
   Schemas["QrCodeResponse"],
@@ -34,7 +33,7 @@ export const COLOR_PRESETS = [
 
 /** Returns by how many bytes `text` exceeds the largest code, or 0 if it fits. */
 export function getExcessByteCount(text: string, ecc: ErrorCorrectionLevel): number {
-  return Math.max(0, countBytes(text) - MAX_BYTE_COUNTS[ecc])
+  return Math.max(0, countUtf8Bytes(text) - MAX_BYTE_COUNTS[ecc])
 }
 
 /** Returns the number of modules along one side, without the quiet zone. */

@@ -1,8 +1,9 @@
-// The editor's values, and their conversion to a request and to an image.
 import { z } from "zod"
 
 import { formatQuantity } from "@/lib/format"
 import { createTextSchema, webUrlSchema } from "@/lib/schemas/fields"
+// The editor's values, and their conversion to a request and to an image.
+import { sliceText } from "@/lib/text"
 import type { Schemas } from "@/services/api/types"
 
 import {
@@ -65,7 +66,7 @@ export function createNewValues(prefill: {
 }): QrFormValues {
   return {
     ...EMPTY_VALUES,
-    name: truncateName(prefill.name ?? ""),
+    name: sliceText(prefill.name ?? "", MAX_NAME_LENGTH),
     payload: { ...EMPTY_DRAFT, url: prefill.shortUrl ? getScanUrl(prefill.shortUrl) : "" },
     link: prefill.link ?? null,
     destination_url: prefill.link?.destination_url ?? "",
@@ -140,7 +141,10 @@ export const qrFormSchema = z.custom<QrFormValues>().transform((values, context)
     body: {
       ...design,
       ...fields.data,
-      name: fields.data.name || truncateName(summarizeContent(fields.data).trim()) || "QR code",
+      name:
+        fields.data.name ||
+        sliceText(summarizeContent(fields.data).trim(), MAX_NAME_LENGTH) ||
+        "QR code",
       logo_path: values.logo?.path ?? null,
       link_id: link?.id ?? null,
     },
@@ -148,10 +152,6 @@ export const qrFormSchema = z.custom<QrFormValues>().transform((values, context)
     linkUpdate,
   }
 })
-
-function truncateName(name: string): string {
-  return name.slice(0, MAX_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, "")
-}
 
 function getLongestFieldName({ payload }: QrContent): string {
   const lengths = Object.entries(payload).map(([name, value]) => ({

@@ -1,5 +1,6 @@
-// Recognises a scanned text, and chooses the action that fits it.
 import { formatDateTime } from "@/lib/format"
+// Recognises a scanned text, and chooses the action that fits it.
+import { createRows, type Row } from "@/lib/tools/result"
 import type { FileContents } from "@/services/sharing"
 
 import type { QrTemplate } from "./content"
@@ -15,7 +16,7 @@ export type ScanAction = { label: string } & (
 export type ParsedScan = {
   template: QrTemplate
   title: string
-  details: { label: string; value: string }[]
+  details: Row[]
   action: ScanAction | null
 }
 
@@ -69,7 +70,7 @@ function parseWifi(text: string): ParsedScan | null {
   return {
     template: "wifi",
     title: fields.S || "Wi-Fi network",
-    details: listDetails({ Password: fields.P, Security: fields.P ? fields.T : "None" }),
+    details: createRows({ Password: fields.P, Security: fields.P ? fields.T : "None" }),
     action: fields.P ? { type: "copy", label: "Copy password", text: fields.P } : null,
   }
 }
@@ -80,7 +81,7 @@ function parseVcard(text: string): ParsedScan | null {
   return {
     template: "vcard",
     title: readProperty(text, "FN") ?? "Contact",
-    details: listDetails({
+    details: createRows({
       Company: readProperty(text, "ORG"),
       Phone: readProperty(text, "TEL"),
       Email: readProperty(text, "EMAIL"),
@@ -103,7 +104,7 @@ function parseEvent(text: string): ParsedScan | null {
   return {
     template: "event",
     title: readProperty(event, "SUMMARY") ?? "Event",
-    details: listDetails({
+    details: createRows({
       Starts: formatCalendarTime(readProperty(event, "DTSTART")),
       Place: readProperty(event, "LOCATION"),
     }),
@@ -141,7 +142,7 @@ function parseSms(text: string): ParsedScan | null {
   return {
     template: "sms",
     title: phone,
-    details: listDetails({ Message: message }),
+    details: createRows({ Message: message }),
     action: { type: "open-app", label: "Write message", url },
   }
 }
@@ -157,10 +158,6 @@ function parsePhone(text: string): ParsedScan | null {
     details: [],
     action: { type: "open-app", label: "Call", url },
   }
-}
-
-function listDetails(values: Record<string, string | undefined>): ParsedScan["details"] {
-  return Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []))
 }
 
 /** Returns the first value of a vCard or iCalendar property, unescaped. */

@@ -12,7 +12,8 @@ type BaseField = {
 }
 
 /**
- * Selects the keyboard. "prose" and "code" are multi-line. "line" and "prose" are auto-corrected.
+ * Selects the keyboard. "prose", "code" and "source" are multi-line, and "source" is for a
+ * programming language. "line" and "prose" are auto-corrected.
  * "url" must be a web address, while "address" can be anything, such as a bare host.
  */
 export type TextFormat =
@@ -20,6 +21,7 @@ export type TextFormat =
   | "word"
   | "prose"
   | "code"
+  | "source"
   | "url"
   | "address"
   | "email"

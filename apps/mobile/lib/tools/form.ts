@@ -2,10 +2,11 @@ import { z } from "zod"
 
 import { formatCount } from "@/lib/format"
 import { webUrlSchema } from "@/lib/schemas/fields"
+import { countUtf8Bytes } from "@/lib/text"
 
+import { formatByteCount } from "./byte-count"
 import type { Field, Fields, FieldValues, InputImage, TextField } from "./fields"
 import { describeOffset } from "./input-error"
-import { countUtf8Bytes, formatByteCount } from "./text-size"
 import type { FormTool } from "./tool"
 
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u
@@ -74,7 +75,7 @@ function createSchema(field: Field): z.ZodType {
 
 function createTextSchema(field: TextField): z.ZodType {
   // Whitespace is part of the input in these formats.
-  const isVerbatim = ["prose", "code", "secret"].includes(field.format)
+  const isVerbatim = ["prose", "code", "source", "secret"].includes(field.format)
   return (isVerbatim ? z.string() : z.string().trim()).superRefine((text, context) => {
     const message = findTextProblem(field, text)
     if (message) context.addIssue(message)

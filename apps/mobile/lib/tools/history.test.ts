@@ -1,11 +1,11 @@
 import fc from "fast-check"
 
+import { countUtf8Bytes } from "@/lib/text"
 import { runLocalTool } from "@/testing/run-tool"
 
 import { addEntry, createRunEntry, createScanEntry, type HistoryEntry } from "./history"
 import { getTool } from "./registry"
 import { createTextResult } from "./result"
-import { countUtf8Bytes } from "./text-size"
 import type { FormTool } from "./tool"
 
 const TIME = new Date("2027-01-03T10:00:00Z")

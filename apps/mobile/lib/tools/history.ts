@@ -1,7 +1,8 @@
+import { countUtf8Bytes, truncateText } from "@/lib/text"
+
 import { type FieldValues, KILOBYTE } from "./fields"
 import { listVisibleFields } from "./form"
 import type { ToolResult } from "./result"
-import { countUtf8Bytes, truncateText } from "./text-size"
 import type { FormTool } from "./tool"
 
 export const MAX_ENTRY_COUNT = 20

@@ -82,7 +82,7 @@ function NetworkPicker({
       <FieldLabel>Add a profile</FieldLabel>
       <View className="-m-1 flex-row flex-wrap">
         {networks.map((network) => (
-          <View key={network} className="w-1/6 p-1">
+          <View key={network} className="w-[16.66%] p-1">
             <Pressable
               role="button"
               aria-label={`Add ${SOCIAL_NETWORKS[network].name}`}

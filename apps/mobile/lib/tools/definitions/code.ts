@@ -20,7 +20,7 @@ export const CODE_TOOLS = [
     category: "code",
     synonyms: "beautifier formatter pretty print lint",
     fields: {
-      text: defineText("JSON", "code", { maxBytes: 500 * KILOBYTE }),
+      text: defineText("JSON", "source", { maxBytes: 500 * KILOBYTE }),
       indentation: defineChoice("Indent", {
         two: "2",
         four: "4",
@@ -51,7 +51,7 @@ export const CODE_TOOLS = [
     description: "Strip spaces and comments",
     category: "code",
     synonyms: "minify compress shrink",
-    fields: { text: defineText("HTML", "code", { maxBytes: 250 * KILOBYTE }) },
+    fields: { text: defineText("HTML", "source", { maxBytes: 250 * KILOBYTE }) },
     examples: [
       { text: "<ul>\n  <!-- Menu -->\n  <li>Green <b>tea</b></li>\n  <li>Cake</li>\n</ul>" },
     ],
@@ -63,7 +63,7 @@ export const CODE_TOOLS = [
     description: "Make a stylesheet smaller",
     category: "code",
     synonyms: "minify compress shrink",
-    fields: { text: defineText("CSS", "code", { maxBytes: 250 * KILOBYTE }) },
+    fields: { text: defineText("CSS", "source", { maxBytes: 250 * KILOBYTE }) },
     examples: [{ text: "/* Buttons */\n.button {\n  color: white;\n  padding: 8px 16px;\n}" }],
     run: (values) => loadCss().minifyCss(values),
   }),
@@ -74,7 +74,7 @@ export const CODE_TOOLS = [
     category: "code",
     synonyms: "minify compress shrink uglify terser",
     fields: {
-      text: defineText("JavaScript", "code", { maxBytes: 100 * KILOBYTE }),
+      text: defineText("JavaScript", "source", { maxBytes: 100 * KILOBYTE }),
       shortensNames: defineSwitch("Shorten local names", true),
     },
     examples: [{ text: "function add(first, second) {\n  // The sum\n  return first + second\n}" }],
@@ -87,7 +87,7 @@ export const CODE_TOOLS = [
     category: "code",
     synonyms: "beautifier pretty print database postgres mysql",
     fields: {
-      text: defineText("SQL", "code", { maxBytes: 10 * KILOBYTE }),
+      text: defineText("SQL", "source", { maxBytes: 10 * KILOBYTE }),
       dialect: defineChoice("Dialect", {
         sql: "Standard",
         postgresql: "PostgreSQL",

@@ -1,9 +1,9 @@
 import { fromByteArray } from "base64-js"
 
+import { formatByteCount } from "../byte-count"
 import type { InputImage } from "../fields"
 import { InputError } from "../input-error"
 import { createTextResult, type ToolResult } from "../result"
-import { formatByteCount } from "../text-size"
 import { parseBase64 } from "./byte-encodings"
 
 const HEADER_BYTE_COUNT = 512

@@ -1,9 +1,9 @@
 import { type ExpandedTags, load } from "exifreader"
 
+import { formatByteCount } from "../byte-count"
 import type { InputImage } from "../fields"
 import { InputError } from "../input-error"
 import { createRows, createTableResult, type ResultBlock, type ToolResult } from "../result"
-import { formatByteCount } from "../text-size"
 
 const NO_LOCATION_NOTE =
   "No location was found. The system may have removed it when you picked the photo, as Android does, so the original may still have one."

@@ -1,9 +1,11 @@
-// The package's default entry is a UMD build, whose requires Metro cannot follow.
 import { printParseErrorCode, visit } from "jsonc-parser/lib/esm/main.js"
 
+// The package's default entry is a UMD build, whose requires Metro cannot follow.
+import { countUtf8Bytes } from "@/lib/text"
+
+import { formatByteCount } from "../byte-count"
 import { describeOffset, InputError } from "../input-error"
 import type { ToolResult } from "../result"
-import { countUtf8Bytes, formatByteCount } from "../text-size"
 
 const INDENTS = { two: "  ", four: "    ", tab: "\t", none: "" }
 // Indentation makes the output grow with the square of the depth.

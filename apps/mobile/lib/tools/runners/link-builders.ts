@@ -1,10 +1,10 @@
 import { buildMailtoUrl } from "@/lib/qr/mailto"
+import { emailSchema } from "@/lib/schemas/email"
 import { applyUtmParameters, type UtmParameters } from "@/lib/utm"
 
 import { InputError, rejectCharacters } from "../input-error"
 import { createTextResult, type ToolResult } from "../result"
 
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/
 const YOUTUBE_PATH_PATTERN = /^\/(?:(?:embed|live|shorts|v)\/)?([^/]+)\/?$/
 const CLOCK_TIME_PATTERN = /^(?:(\d{1,3}):(?=[0-5]?\d:))?(\d{1,4}):([0-5]\d)$/
 const UNIT_TIME_PATTERN = /^(?:(\d{1,3})h)?(?:(\d{1,4})m)?(?:(\d{1,6})s?)?$/i
@@ -68,7 +68,7 @@ export function buildTimestampLink(values: { url: string; time: string }): ToolR
 
 function joinAddresses(fieldName: string, list: string): string {
   const addresses = list.split(/[\s,;]+/).filter(Boolean)
-  const invalidAddress = addresses.find((address) => !EMAIL_PATTERN.test(address))
+  const invalidAddress = addresses.find((address) => !emailSchema.safeParse(address).success)
   if (invalidAddress) throw new InputError(fieldName, `“${invalidAddress}” isn’t an email address`)
   return addresses.join(",")
 }

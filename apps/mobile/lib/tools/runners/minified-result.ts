@@ -1,5 +1,7 @@
+import { countUtf8Bytes } from "@/lib/text"
+
+import { formatByteCount } from "../byte-count"
 import { createTextResult, type ToolResult } from "../result"
-import { countUtf8Bytes, formatByteCount } from "../text-size"
 
 export function createMinifiedResult(source: string, output: string): ToolResult {
   const [sourceBytes, outputBytes] = [countUtf8Bytes(source), countUtf8Bytes(output)]

@@ -1,9 +1,9 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme"
 
 import { formatCount, formatQuantity } from "@/lib/format"
+import { countUtf8Bytes } from "@/lib/text"
 
 import { createRows, createTableResult, createTextResult, type ToolResult } from "../result"
-import { countUtf8Bytes } from "../text-size"
 
 const WORDS_PER_MINUTE = 230
 const LINE_BREAK_PATTERN = /\r\n?|\n/
