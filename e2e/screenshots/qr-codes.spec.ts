@@ -29,6 +29,7 @@ test("QR list and editor", async ({ page, context }) => {
   }
 
   await pressButton(page, "Print sheet")
+  await expect(page.locator('img[src^="data:image/png"]').first()).toBeVisible()
   await captureScreen(page, "qr-print-sheet")
   await pressButton(page, "Done")
 

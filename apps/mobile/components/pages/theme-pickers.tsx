@@ -20,7 +20,7 @@ export function PresetPicker({ theme, onChange }: ThemeControlProps): ReactEleme
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label="Themes"
+      accessibilityLabel="Themes"
       showsHorizontalScrollIndicator={false}
       className="-mx-4"
       contentContainerClassName="gap-0.5 px-3"

@@ -15,6 +15,7 @@ import { FieldLabel } from "@/components/ui/text-field"
 import { useQrExport } from "@/hooks/use-qr-export"
 import { useQrThumbnail } from "@/hooks/use-qr-thumbnail"
 import type { RenderPng } from "@/hooks/use-scan-check"
+import { useThemeColor } from "@/hooks/use-theme-color"
 import { formatCount, formatQuantity } from "@/lib/format"
 import type { QrArtwork } from "@/lib/qr/design"
 import { layOutSheet, type Paper, type SheetLayout } from "@/lib/qr/print-sheet"
@@ -94,6 +95,7 @@ type PagePreviewProps = { imageUrl: string | undefined; layout: SheetLayout }
 function PagePreview({ imageUrl, layout }: PagePreviewProps): ReactElement {
   const { page, image, positions } = layout
   const scale = PREVIEW_HEIGHT / page.height
+  const placeholderColor = useThemeColor("border")
   return (
     <View
       aria-hidden
@@ -113,6 +115,7 @@ function PagePreview({ imageUrl, layout }: PagePreviewProps): ReactElement {
             top: y * scale,
             width: image.width * scale,
             height: image.height * scale,
+            backgroundColor: imageUrl ? undefined : placeholderColor,
           }}
         />
       ))}

@@ -38,6 +38,7 @@ export function HistorySection({
               key={index}
               icon={History}
               label={entry.title}
+              labelLineCount={1}
               description={hasDetails ? undefined : "Too large to keep"}
               value={formatRunTime(new Date(entry.at))}
               disabled={disabled}

@@ -14,15 +14,12 @@ import { PagedList } from "@/components/ui/paged-list"
 import { Screen } from "@/components/ui/screen"
 import { SearchField } from "@/components/ui/search-field"
 import { SwipeableRow } from "@/components/ui/swipeable-row"
-import { useIsOnline } from "@/hooks/use-connectivity"
 import { useDeleteQrCode, useQrCodes } from "@/hooks/use-qr-codes"
 import { useToast } from "@/hooks/use-toast"
 import type { QrCode } from "@/lib/qr/qr-code"
 
 export function QrListScreen(): ReactElement {
   const navigation = useNavigation()
-  const isOnline = useIsOnline()
-  const { showError } = useToast()
   const [search, setSearch] = useState("")
   const [qrCodeToDelete, setQrCodeToDelete] = useState<QrCode | null>(null)
   const qrCodes = useQrCodes(search)
@@ -34,14 +31,12 @@ export function QrListScreen(): ReactElement {
       <SwipeableRow
         id={qrCode.id}
         onPress={() => navigation.navigate("QrEditor", { qrCodeId: qrCode.id })}
-        onDelete={() =>
-          isOnline ? setQrCodeToDelete(qrCode) : showError("You’re offline. Reconnect to delete.")
-        }
+        onDelete={() => setQrCodeToDelete(qrCode)}
       >
         <QrSummary qrCode={qrCode} />
       </SwipeableRow>
     ),
-    [isOnline, navigation, showError],
+    [navigation],
   )
 
   return (
