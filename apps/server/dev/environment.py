@@ -43,9 +43,9 @@ def _find_lan_address() -> str:
         if entry.family == AF_INET and "running" in interface_stats[name].flags
     ]
     # Wi-Fi networks mostly use the first two ranges, and container bridges the third.
-    for prefix in ("192.168.", "10.", "172."):
+    for prefix in ("192.168.", "10.", "172.", ""):
         for address in addresses:
-            if address.startswith(prefix):
+            if address.startswith(prefix) and not address.startswith(("127.", "169.254.")):
                 return address
     return "127.0.0.1"
 
