@@ -9,9 +9,9 @@ import pytest
 from tests.redirects.user_agent_samples import BOTS, PHONE_BROWSERS
 from tests.support import create_visitor
 
+PREFETCH = pytest.param({"headers": {"Sec-Purpose": "prefetch"}}, id="prefetch")
 UNCOUNTED_REQUESTS = [
     pytest.param({"headers": {"User-Agent": BOTS["WhatsApp"]}}, id="preview fetcher"),
-    pytest.param({"headers": {"Sec-Purpose": "prefetch"}}, id="prefetch"),
     pytest.param({"method": "HEAD"}, id="HEAD"),
 ]
 
@@ -40,7 +40,7 @@ def test_uncounted_request_gets_an_uncacheable_redirect(owner, visitor, get_clic
     assert get_click_count(link) == 0
 
 
-@pytest.mark.parametrize("options", UNCOUNTED_REQUESTS)
+@pytest.mark.parametrize("options", [*UNCOUNTED_REQUESTS, PREFETCH])
 def test_uncounted_request_leaves_the_only_click(owner, visitor, get_click_count, options):
     link = owner.create_link(slug="spring", click_limit=1)
     assert visitor.open("/spring", **options).location is None
@@ -48,8 +48,15 @@ def test_uncounted_request_leaves_the_only_click(owner, visitor, get_click_count
     assert get_click_count(link) == 1
 
 
-def test_prefetch_of_a_limited_link_fails_so_that_it_is_not_reused(owner, visitor):
-    owner.create_link(slug="spring", click_limit=1)
+def test_prefetch_is_not_counted(owner, visitor, get_click_count):
+    link = owner.create_link(slug="spring")
+    visitor.get("/spring", headers={"Sec-Purpose": "prefetch"})
+    assert get_click_count(link) == 0
+
+
+@pytest.mark.parametrize("click_limit", [None, 1])
+def test_prefetch_fails_so_that_it_is_not_reused(owner, visitor, click_limit):
+    owner.create_link(slug="spring", click_limit=click_limit)
     assert visitor.get("/spring", headers={"Sec-Purpose": "prefetch"}).status_code == 503
 
 

@@ -54,6 +54,9 @@ def decide_outcome(
     if snapshot.sensitive and not visitor.has_accepted_warning:
         return Notice("warning")
 
+    # A browser reuses a successful prefetch for the click, which would then go uncounted.
+    if visitor.is_prefetch:
+        return Notice("withheld")
     if snapshot.destination_url is None:
         return ShowPage()
     query = visitor.query if snapshot.forward_query else ""
