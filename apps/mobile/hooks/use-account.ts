@@ -1,5 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 
+import { BULK_REQUEST_TIMEOUT_MILLISECONDS } from "@/services/api/client"
+
 import { useApi } from "./use-services"
 import { useSessionStore } from "./use-session"
 import { useToast } from "./use-toast"
@@ -16,7 +18,10 @@ export function useSignOutEverywhere(): AccountMutation {
 
 export function useDeleteAccount(): AccountMutation {
   const api = useApi()
-  return useSessionEndingMutation(() => api.delete("/api/account", {}), "Account deleted")
+  return useSessionEndingMutation(
+    () => api.delete("/api/account", { timeout: BULK_REQUEST_TIMEOUT_MILLISECONDS }),
+    "Account deleted",
+  )
 }
 
 /** Stays signed in on failure, so that the user can try again. */

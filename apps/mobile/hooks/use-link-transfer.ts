@@ -4,6 +4,7 @@ import { useState } from "react"
 
 import { createCsvFile } from "@/lib/csv-file"
 import { ApiError } from "@/services/api/api-error"
+import { BULK_REQUEST_TIMEOUT_MILLISECONDS } from "@/services/api/client"
 import type { Schemas } from "@/services/api/types"
 import type { PickedDocument } from "@/services/document-picker"
 
@@ -46,6 +47,7 @@ export function useLinkImport(): LinkImport {
     return api.post("/api/links/import", {
       query: { dry_run: isDryRun },
       body,
+      timeout: BULK_REQUEST_TIMEOUT_MILLISECONDS,
       onUploadProgress: (event) => setUploadProgress(event.progress ?? 0),
     })
   }
@@ -93,7 +95,8 @@ export function useLinkExport(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       const name = `waypost-links-${format(new Date(), "yyyy-MM-dd")}.csv`
-      await sharing.shareFile(createCsvFile(name, await api.get("/api/links/export", {})))
+      const csv = await api.get("/api/links/export", { timeout: BULK_REQUEST_TIMEOUT_MILLISECONDS })
+      await sharing.shareFile(createCsvFile(name, csv))
     },
     onError: (error) => toast.showError(error),
   })

@@ -38,7 +38,7 @@ test("a failed import keeps the preview and can be retried", async () => {
   const { fakeApi } = await openScreen()
   await pressButton("Choose a CSV file")
   await screen.findByText("/tea")
-  fakeApi.state.delayMilliseconds = 15_000
+  fakeApi.state.delayMilliseconds = 120_000
   await pressButton("Import 2 links")
   await screen.findByText(/took too long/)
   fakeApi.state.delayMilliseconds = 0

@@ -4,8 +4,10 @@ import { type ApiError, convertToApiError } from "./api-error"
 import type { Method, PathFor, RequestBody, RequestParameters, ResponseBody } from "./operations"
 
 export const REQUEST_TIMEOUT_MILLISECONDS = 15_000
+/** For a request whose work grows with the size of a file or of the account. */
+export const BULK_REQUEST_TIMEOUT_MILLISECONDS = 120_000
 
-type TransportOptions = Pick<AxiosRequestConfig, "signal" | "onUploadProgress">
+type TransportOptions = Pick<AxiosRequestConfig, "signal" | "timeout" | "onUploadProgress">
 
 export type ApiClient = {
   [M in Method]: <P extends PathFor<M>>(
