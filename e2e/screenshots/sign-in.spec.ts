@@ -15,6 +15,10 @@ test("email sign-in", async ({ page }) => {
   await pressButton(page, "Send me a code")
   await page.getByLabel("6-digit code").fill("482")
   await captureScreen(page, "sign-in-code")
+
+  await page.getByLabel("6-digit code").fill("482913")
+  await expect(page.getByText(/That code isn’t right/)).toBeVisible()
+  await captureScreen(page, "sign-in-code-incorrect")
 })
 
 test("social sign-in", async ({ page, context }) => {

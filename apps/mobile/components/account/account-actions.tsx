@@ -1,7 +1,7 @@
 import CloudOff from "lucide-react-native/icons/cloud-off"
 import LogOut from "lucide-react-native/icons/log-out"
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone"
-import Trash from "lucide-react-native/icons/trash"
+import Trash2 from "lucide-react-native/icons/trash-2"
 import { type ReactElement, useState } from "react"
 import { ActivityIndicator, View } from "react-native"
 
@@ -56,7 +56,7 @@ export function AccountActions(): ReactElement {
           onPress={() => setAction("signOutEverywhere")}
         />
         <ListRow
-          icon={Trash}
+          icon={Trash2}
           label="Delete account"
           isDestructive
           trailing={null}

@@ -15,7 +15,6 @@ import { useServices } from "@/hooks/use-services"
 import { useSubmitErrorHandler } from "@/hooks/use-submit-error-handler"
 import { useToast } from "@/hooks/use-toast"
 import { mergeClassNames } from "@/lib/class-names"
-import { formatUrl } from "@/lib/format"
 import { webUrlSchema } from "@/lib/schemas/fields"
 
 const formSchema = z.object({ destination_url: webUrlSchema })
@@ -45,7 +44,7 @@ export function ShortenField(): ReactElement {
       () => "Copied",
       () => "Created",
     )
-    showSuccess(`${outcome} ${formatUrl(link.short_url)}`, {
+    showSuccess(`${outcome} /${link.slug}`, {
       label: "View",
       onPress: () => navigation.navigate("LinkDetail", { linkId: link.id }),
     })

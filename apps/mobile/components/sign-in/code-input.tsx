@@ -9,6 +9,13 @@ type CodeInputProps = { value: string; hasError: boolean; onChange: (code: strin
 
 /** One invisible input over six boxes, so that paste and one-time-code autofill work. */
 export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactElement {
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, "")
+    // Digits typed or pasted after a full code start a new one.
+    const isAppended = digits.length > CODE_LENGTH && value.length === CODE_LENGTH
+    onChange(digits.slice(isAppended ? CODE_LENGTH : 0).slice(0, CODE_LENGTH))
+  }
+
   return (
     <View>
       <View aria-hidden className="flex-row gap-2">
@@ -34,9 +41,9 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
         autoComplete="one-time-code"
         keyboardType="number-pad"
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, CODE_LENGTH))}
+        onChangeText={changeText}
         // iOS does not deliver touches to a view whose opacity is below 0.01.
-        className="absolute inset-0 text-transparent opacity-[0.02] outline-none"
+        className="absolute inset-0 text-transparent opacity-[0.02]"
       />
     </View>
   )

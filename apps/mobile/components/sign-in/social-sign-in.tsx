@@ -5,15 +5,16 @@ import { Keyboard, View } from "react-native"
 
 import { Banner } from "@/components/ui/banner"
 import { Button } from "@/components/ui/button"
+import { LogoIcon } from "@/components/ui/logo-icon"
 import { Text } from "@/components/ui/text"
 import { useConfig } from "@/hooks/use-config"
 import { type SignInProvider, useSocialSignIn } from "@/hooks/use-social-sign-in"
 import { ApiError, describeError } from "@/services/api/api-error"
 import type { Schemas } from "@/services/api/types"
 
-const PROVIDERS: { name: SignInProvider; label: string }[] = [
-  { name: "apple", label: "Apple" },
-  { name: "google", label: "Google" },
+const PROVIDERS: { name: SignInProvider; label: string; logo: number }[] = [
+  { name: "apple", label: "Apple", logo: require("simple-icons/icons/apple.svg") },
+  { name: "google", label: "Google", logo: require("simple-icons/icons/google.svg") },
 ]
 
 type SocialSignInProps = {
@@ -52,10 +53,11 @@ export function SocialSignIn({
       {signIn.data === null && (
         <Banner icon={Info} tone="accent" message="Sign-in was cancelled." />
       )}
-      {providers.map(({ name, label }) => (
+      {providers.map(({ name, label, logo }) => (
         <Button
           key={name}
           label={`Continue with ${label}`}
+          leading={<LogoIcon source={logo} size={18} />}
           variant="secondary"
           isLoading={signIn.isPending && signIn.variables === name}
           disabled={disabled || (signIn.isPending && signIn.variables !== name)}

@@ -1,7 +1,7 @@
 import { cva } from "class-variance-authority"
 import type { LucideIcon } from "lucide-react-native"
 import Plus from "lucide-react-native/icons/plus"
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { ActivityIndicator, Pressable, type PressableProps } from "react-native"
 
 import { type ColorToken, useThemeColor } from "@/hooks/use-theme-color"
@@ -38,6 +38,8 @@ const buttonVariants = cva(
 type ButtonProps = Omit<PressableProps, "children"> & {
   label: string
   icon?: LucideIcon
+  /** Replaces `icon`. */
+  leading?: ReactNode
   variant?: keyof typeof CONTENT_COLORS
   size?: "large" | "small"
   isLoading?: boolean
@@ -46,6 +48,7 @@ type ButtonProps = Omit<PressableProps, "children"> & {
 export function Button({
   label,
   icon,
+  leading,
   variant = "primary",
   size = "large",
   isLoading = false,
@@ -70,7 +73,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={color} />
       ) : (
-        icon && <Icon icon={icon} size={18} color={CONTENT_COLORS[variant]} />
+        (leading ?? (icon && <Icon icon={icon} size={18} color={CONTENT_COLORS[variant]} />))
       )}
       <Text
         className={mergeClassNames(

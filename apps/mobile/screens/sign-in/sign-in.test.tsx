@@ -27,6 +27,16 @@ test("an incorrect code shows an error", async () => {
   expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen()
 })
 
+test("a code pasted after an incorrect one replaces it", async () => {
+  const { code } = await requestCode()
+  const incorrectCode = code === "000000" ? "000001" : "000000"
+  await fillField("6-digit code", incorrectCode)
+  await screen.findByText(/That code isn’t right/)
+  await fillField("6-digit code", incorrectCode + code)
+
+  expect(await screen.findByText("Make your first link")).toBeOnTheScreen()
+})
+
 test("a 401 signs out and clears the user's stored data", async () => {
   const context = await createTestContext()
   await context.services.storage.setItem("user:draft", "secret")
