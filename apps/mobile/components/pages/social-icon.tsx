@@ -1,11 +1,10 @@
-import { Image } from "expo-image"
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
 import Globe from "lucide-react-native/icons/globe"
 import Mail from "lucide-react-native/icons/mail"
 import type { ReactElement } from "react"
 
 import { Icon } from "@/components/ui/icon"
-import { useThemeColor } from "@/hooks/use-theme-color"
+import { LogoIcon } from "@/components/ui/logo-icon"
 import type { SocialNetwork } from "@/lib/pages/social-networks"
 
 const SIZE = 20
@@ -36,16 +35,8 @@ const BRAND_MARKS: Record<Exclude<SocialNetwork, keyof typeof GENERIC_ICONS>, nu
 }
 
 export function SocialIcon({ network }: { network: SocialNetwork }): ReactElement {
-  const color = useThemeColor("foreground")
   if (network === "linkedin" || network === "website" || network === "email") {
     return <Icon icon={GENERIC_ICONS[network]} size={SIZE} />
   }
-  return (
-    <Image
-      accessible={false}
-      source={BRAND_MARKS[network]}
-      tintColor={color}
-      style={{ width: SIZE, height: SIZE }}
-    />
-  )
+  return <LogoIcon source={BRAND_MARKS[network]} size={SIZE} />
 }
