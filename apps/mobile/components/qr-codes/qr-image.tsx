@@ -24,6 +24,8 @@ const CAPTION_WIDTH = 1.45
 // A multiple of the font size.
 const CAPTION_LINE_HEIGHT = 1.3
 
+const CENTERED = { alignItems: "center", justifyContent: "center" } as const
+
 type QrImageProps = {
   /** Its text must fit in a code: see `getExcessByteCount`. */
   artwork: QrArtwork
@@ -72,7 +74,7 @@ export function QrSymbol({ artwork, size, logoEvents }: QrImageProps): ReactElem
   const moduleSize = size / addQuietZone(moduleCount)
   const { logoWidth, backdropWidth } = getLogoLayout(moduleCount)
   return (
-    <View className="items-center justify-center" style={{ width: size, height: size }}>
+    <View style={{ ...CENTERED, width: size, height: size }}>
       <QrCodeSvg
         value={text}
         ecl={ecc}
@@ -88,8 +90,9 @@ export function QrSymbol({ artwork, size, logoEvents }: QrImageProps): ReactElem
       {/* The library's own logo has no load event to wait for, and no disk cache for offline use. */}
       {logo_url && (
         <View
-          className="absolute items-center justify-center"
           style={{
+            ...CENTERED,
+            position: "absolute",
             width: backdropWidth * moduleSize,
             height: backdropWidth * moduleSize,
             backgroundColor: bg,
