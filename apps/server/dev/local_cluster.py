@@ -32,6 +32,7 @@ class Service:
         is_ready: Callable[[], bool],
         log_path: Path,
         environment: Mapping[str, str] | None = None,
+        working_directory: Path | None = None,
         user: str | None = None,
         stop_signal: signal.Signals = signal.SIGTERM,
     ) -> None:
@@ -39,6 +40,7 @@ class Service:
         self._command = command
         self._is_ready = is_ready
         self._environment = environment
+        self._working_directory = working_directory or log_path.parent
         self._user = user
         self._stop_signal = stop_signal
         self.start()
@@ -47,7 +49,7 @@ class Service:
         with self.log_path.open("a") as log:
             self.process = subprocess.Popen(
                 self._command,
-                cwd=self.log_path.parent,
+                cwd=self._working_directory,
                 env=self._environment,
                 user=self._user,
                 stdout=log,
@@ -107,7 +109,6 @@ class LocalCluster:
         command = parse_procfile((SERVER_DIRECTORY / "Procfile").read_text()).processes[name]
         port = settings.get("PORT")
         environment = {**os.environ, **self.settings, **settings}
-        environment["PYTHONPATH"] = str(SERVER_DIRECTORY)
         environment["PATH"] = f"{Path(sys.executable).parent}{os.pathsep}{os.environ['PATH']}"
         return self._add_service(
             Service(
@@ -115,6 +116,7 @@ class LocalCluster:
                 lambda: port is None or is_port_open(int(port)),
                 self._directory / f"{name}-{len(self._services)}.log",
                 environment,
+                SERVER_DIRECTORY,
             )
         )
 
