@@ -10,6 +10,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 // These native modules ship no Jest mock.
 jest.mock("expo-media-library", () => ({}))
 jest.mock("expo-video", () => ({}))
+jest.mock("@react-native-community/datetimepicker", () => ({}))
 jest.mock("react-native-webview", () => ({}))
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
