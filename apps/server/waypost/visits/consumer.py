@@ -3,6 +3,7 @@
 import logging
 import signal
 import threading
+import time
 from typing import Any, cast
 
 import click
@@ -23,7 +24,7 @@ GROUP_NAME = "storage"
 # Entries are claimed by idle time, so all processes share one name. Redis never expires a name.
 CONSUMER_NAME = "consumer"
 MAX_BATCH_SIZE = 5000
-POLL_INTERVAL_SECONDS = 0.25
+POLL_INTERVAL_SECONDS = 0.2
 RETRY_DELAY_SECONDS = 1
 # An entry that stays unacknowledged for this long is claimed from its crashed consumer.
 CLAIM_IDLE_MILLISECONDS = 5000
@@ -43,8 +44,9 @@ class VisitConsumer:
     def run_until(self, stop_event: threading.Event) -> None:
         while not stop_event.is_set():
             try:
+                next_poll_at = time.monotonic() + POLL_INTERVAL_SECONDS
                 if self.consume_batch() < MAX_BATCH_SIZE:
-                    stop_event.wait(POLL_INTERVAL_SECONDS)
+                    stop_event.wait(max(0, next_poll_at - time.monotonic()))
             except (RedisError, OperationalError) as error:
                 logger.warning("Batch failed with %s; retrying", type(error).__name__)
                 stop_event.wait(RETRY_DELAY_SECONDS)
